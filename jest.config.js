@@ -1,0 +1,52 @@
+/** Packages that publish ES modules or untranspiled source, so Babel must transform them. */
+const TRANSFORMED_PACKAGE_PREFIXES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  '@livekit',
+  '@noble',
+  '@scure',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'lucide-react-native',
+];
+const transformIgnorePatterns = [`/node_modules/(?!(${TRANSFORMED_PACKAGE_PREFIXES.join('|')}))`];
+
+/** Adapter tests, which load each device library's JavaScript layer. They run once per platform. */
+function createAdapterProject(platform) {
+  return {
+    displayName: `adapters-${platform}`,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/src/native/**/*.test.ts?(x)', '<rootDir>/test/native/**/*.test.ts?(x)'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpReactNative.ts'],
+    transformIgnorePatterns,
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '/src/native/', '/test/(native|network|reference|build)/'],
+      transformIgnorePatterns,
+    },
+    {
+      displayName: 'screens',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/**/*.test.tsx'],
+      testPathIgnorePatterns: ['/node_modules/', '/src/native/', '/test/native/'],
+      resolver: 'react-native-worklets/jest/resolver',
+      setupFilesAfterEnv: ['<rootDir>/test/support/setUpReactNative.ts'],
+      transformIgnorePatterns,
+    },
+    createAdapterProject('ios'),
+    createAdapterProject('android'),
+  ],
+};
