@@ -1,0 +1,50 @@
+import type { DisplayService, HapticKind } from '../../src/services/display';
+
+export interface DisplayState {
+  isKeptAwake: boolean;
+  brightness: number | null;
+  isRotationAllowed: boolean;
+  isSplashScreenVisible: boolean;
+}
+
+export interface FakeDisplay extends DisplayService {
+  getState(): DisplayState;
+  /** Every haptic played so far, oldest first. */
+  getHaptics(): HapticKind[];
+  set24HourClock(isEnabled: boolean): void;
+}
+
+export function createFakeDisplay(): FakeDisplay {
+  const state: DisplayState = {
+    isKeptAwake: false,
+    brightness: null,
+    isRotationAllowed: false,
+    isSplashScreenVisible: true,
+  };
+  const haptics: HapticKind[] = [];
+  let is24HourClockEnabled = false;
+
+  return {
+    setKeepAwake(isKeptAwake) {
+      state.isKeptAwake = isKeptAwake;
+    },
+    setBrightness(level) {
+      state.brightness = level;
+    },
+    setRotationAllowed(isAllowed) {
+      state.isRotationAllowed = isAllowed;
+    },
+    hideSplashScreen() {
+      state.isSplashScreenVisible = false;
+    },
+    playHaptic(kind) {
+      haptics.push(kind);
+    },
+    uses24HourClock: () => is24HourClockEnabled,
+    getState: () => ({ ...state }),
+    getHaptics: () => [...haptics],
+    set24HourClock(isEnabled) {
+      is24HourClockEnabled = isEnabled;
+    },
+  };
+}
