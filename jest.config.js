@@ -15,6 +15,11 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
 ];
 const transformIgnorePatterns = [`/node_modules/(?!(${TRANSFORMED_PACKAGE_PREFIXES.join('|')}))`];
 
+/** The `react-native` export of each icon is an .mjs file, which the Expo preset does not transform. */
+const moduleNameMapper = {
+  '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+};
+
 /** Adapter tests, which load each device library's JavaScript layer. They run once per platform. */
 function createAdapterProject(platform) {
   return {
@@ -22,6 +27,7 @@ function createAdapterProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/src/native/**/*.test.ts?(x)', '<rootDir>/test/native/**/*.test.ts?(x)'],
     resolver: 'react-native-worklets/jest/resolver',
+    moduleNameMapper,
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpReactNative.ts'],
     transformIgnorePatterns,
   };
@@ -43,6 +49,7 @@ module.exports = {
       testMatch: ['<rootDir>/**/*.test.tsx'],
       testPathIgnorePatterns: ['/node_modules/', '/src/native/', '/test/native/'],
       resolver: 'react-native-worklets/jest/resolver',
+      moduleNameMapper,
       setupFilesAfterEnv: ['<rootDir>/test/support/setUpReactNative.ts'],
       transformIgnorePatterns,
     },

@@ -1,0 +1,53 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+import { colors, radii, spacing } from './tokens';
+import { useAnnouncement } from './useAnnouncement';
+
+interface NoticeProps {
+  title: string;
+  message?: string;
+  tone?: 'info' | 'fault';
+  icon?: IconComponent;
+  /** A control at the end of the notice. */
+  trailing?: ReactNode;
+}
+
+/** An inline message. The screen reader announces it when it appears. */
+export function Notice({ title, message, tone = 'info', icon = CircleAlert, trailing }: NoticeProps) {
+  const color = tone === 'fault' ? 'statusFault' : 'accent';
+  useAnnouncement(message === undefined ? title : `${title} ${message}`);
+
+  return (
+    <View style={[styles.notice, styles[tone], Boolean(trailing) && styles.withTrailing]}>
+      <Icon icon={icon} color={color} size={24} />
+      <View accessible role="alert" style={styles.text}>
+        <Text variant="rowTitle" color={color}>
+          {title}
+        </Text>
+        {message !== undefined && <Text color="textSecondary">{message}</Text>}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 14,
+    borderRadius: radii.notice,
+    borderWidth: 1,
+  },
+  withTrailing: { paddingRight: spacing.xs },
+  info: { backgroundColor: colors.surfaceControl, borderColor: colors.divider },
+  fault: { backgroundColor: colors.faultSurface, borderColor: colors.faultBorder },
+  text: { flex: 1 },
+});

@@ -1,0 +1,112 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Music from 'lucide-react-native/icons/music';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { Icon } from './Icon';
+import { TRACK_ARTWORK } from './illustrationSources';
+import { Text } from './Text';
+import { colors, radii, spacing } from './tokens';
+import { Touchable } from './Touchable';
+
+const RING_OFFSET = 4;
+
+interface TrackArtworkProps {
+  trackId: string;
+  size: number;
+}
+
+/** The picture of a bundled track, or a music note for an imported one. */
+export function TrackArtwork({ trackId, size }: TrackArtworkProps) {
+  const frame = { width: size, height: size, borderRadius: Math.min(radii.tile, size * 0.27) };
+  return (
+    <View aria-hidden style={[styles.artwork, frame]}>
+      {Object.hasOwn(TRACK_ARTWORK, trackId) ? (
+        <Image source={TRACK_ARTWORK[trackId]} fadeDuration={0} style={frame} />
+      ) : (
+        <Icon icon={Music} color="soundBar" size={size * 0.42} />
+      )}
+    </View>
+  );
+}
+
+interface TrackTileProps extends TrackArtworkProps {
+  title: string;
+  isSelected: boolean;
+  isPlaying: boolean;
+  isLocked?: boolean;
+  /** The number of lines after which the title is truncated. */
+  titleLineCount?: number;
+  onPress(): void;
+}
+
+export function TrackTile({
+  trackId,
+  title,
+  size,
+  isSelected,
+  isPlaying,
+  isLocked,
+  titleLineCount = 2,
+  onPress,
+}: TrackTileProps) {
+  const idleColor = isLocked ? 'textSecondary' : 'text';
+  return (
+    <Touchable
+      aria-label={[title, isLocked && 'locked', isPlaying ? 'playing' : isSelected && 'selected']
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => onPress()}
+      style={[styles.tile, { width: size }]}
+    >
+      <View style={isLocked && styles.lockedArtwork}>
+        <TrackArtwork trackId={trackId} size={size} />
+        {isSelected && <View style={styles.ring} />}
+      </View>
+      {(isLocked || isPlaying) && (
+        <View style={[styles.badge, isPlaying && styles.playingBadge]}>
+          <Icon icon={isPlaying ? Volume2 : Lock} color={isPlaying ? 'onAccent' : 'text'} size={15} />
+        </View>
+      )}
+      <Text
+        variant="label"
+        color={isSelected ? 'accent' : idleColor}
+        isCentered
+        maxScale={1.3}
+        numberOfLines={titleLineCount}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { gap: spacing.xs },
+  artwork: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.surfaceSelected },
+  lockedArtwork: { opacity: 0.7 },
+  ring: {
+    position: 'absolute',
+    top: -RING_OFFSET,
+    right: -RING_OFFSET,
+    bottom: -RING_OFFSET,
+    left: -RING_OFFSET,
+    borderRadius: radii.tile + RING_OFFSET,
+    borderWidth: 2,
+    borderColor: colors.accent,
+  },
+  badge: {
+    position: 'absolute',
+    top: 6,
+    right: 6,
+    width: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    backgroundColor: colors.scrim,
+  },
+  playingBadge: { backgroundColor: colors.accent },
+  title: { marginHorizontal: -6 },
+});
