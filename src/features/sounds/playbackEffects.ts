@@ -1,0 +1,99 @@
+import type { AudioRoute } from '../../services/audioSession';
+import type { Unsubscribe } from '../../services/observable';
+import type { Services } from '../../services/services';
+import type { RootState } from '../rootReducer';
+import { selectIsSessionOpen } from '../session/selectors';
+import { observeState, type StoreApi } from '../store';
+import {
+  fadeOutRequested,
+  interruptionChanged,
+  pauseRequested,
+  playerStatusChanged,
+  playRequested,
+  selectCurrentTrack,
+  selectPlayback,
+  selectPlaybackIntent,
+  selectPlaybackRequest,
+  selectTimerEndsAtMs,
+} from './soundsSlice';
+
+/** Long enough that the end of the sound does not wake a child. */
+const TIMER_FADE_OUT_MS = 30_000;
+const ROUTE_POLL_INTERVAL_MS = 500;
+
+/** Like `observeState`, for a listener that starts a timer. The timer is cancelled at the next change. */
+function observeStateWithTimer<Value>(
+  store: StoreApi,
+  selectValue: (state: RootState) => Value,
+  startTimer: (value: Value) => Unsubscribe | undefined,
+): Unsubscribe {
+  let cancelTimer: Unsubscribe | undefined;
+  const unsubscribe = observeState(store, selectValue, (value) => {
+    cancelTimer?.();
+    cancelTimer = startTimer(value);
+  });
+  return () => {
+    unsubscribe();
+    cancelTimer?.();
+  };
+}
+
+/** Copies the real player's status to the store, including changes that the OS or the lock screen made. */
+export function followPlayerStatus(store: StoreApi, { clock, soundPlayer }: Services): Unsubscribe {
+  return soundPlayer.status.subscribe((status) => {
+    store.dispatch(playerStatusChanged(status));
+    const { trackId, intent } = selectPlaybackRequest(store.getState());
+    if (status === 'playing' && trackId !== null && (intent === 'paused' || intent === 'interrupted')) {
+      const hasTimer = !selectIsSessionOpen(store.getState());
+      store.dispatch(playRequested({ trackId, nowMs: clock.getMonotonicMs(), hasTimer }));
+    }
+  });
+}
+
+export function followInterruptions(store: StoreApi, { audioSession }: Services): Unsubscribe {
+  return audioSession.isInterrupted.subscribe((isInterrupted) => {
+    store.dispatch(interruptionChanged(isInterrupted));
+  });
+}
+
+function isExternalRoute(route: AudioRoute): boolean {
+  return route === 'headphones' || route === 'bluetooth';
+}
+
+/** iOS pauses the player when headphones disconnect. Android would continue on the loudspeaker. */
+export function pauseOnHeadphoneRemoval(store: StoreApi, { audioSession, clock }: Services): Unsubscribe {
+  return observeStateWithTimer(
+    store,
+    (state) => selectPlayback(state).isPlaying,
+    (isPlaying) => {
+      if (!isPlaying) return undefined;
+      let previousRoute = audioSession.getOutput().route;
+      return clock.setInterval(() => {
+        const { route } = audioSession.getOutput();
+        if (isExternalRoute(previousRoute) && route === 'speaker') store.dispatch(pauseRequested());
+        previousRoute = route;
+      }, ROUTE_POLL_INTERVAL_MS);
+    },
+  );
+}
+
+export function runSleepTimer(store: StoreApi, { clock }: Services): Unsubscribe {
+  return observeStateWithTimer(store, selectTimerEndsAtMs, (endsAtMs) => {
+    if (endsAtMs === null) return undefined;
+    const getRemainingMs = () => Math.max(0, endsAtMs - clock.getMonotonicMs());
+    return clock.setTimeout(
+      () => store.dispatch(fadeOutRequested({ durationMs: getRemainingMs() })),
+      Math.max(0, getRemainingMs() - TIMER_FADE_OUT_MS),
+    );
+  });
+}
+
+/** During a session a lock-screen pause button would look as if it controlled the monitor. */
+function selectLockScreenTitle(state: RootState): string | null {
+  if (selectIsSessionOpen(state) || selectPlaybackIntent(state) === 'stopped') return null;
+  return selectCurrentTrack(state)?.title ?? null;
+}
+
+export function updateLockScreenControls(store: StoreApi, { soundPlayer }: Services): Unsubscribe {
+  return observeState(store, selectLockScreenTitle, (title) => soundPlayer.setLockScreenTitle(title));
+}

@@ -1,0 +1,47 @@
+import type { Unsubscribe } from '../../services/observable';
+import type { Services } from '../../services/services';
+import type { StoreApi } from '../store';
+import { loadImportedTracks } from './importedLibrary';
+import {
+  followInterruptions,
+  followPlayerStatus,
+  pauseOnHeadphoneRemoval,
+  runSleepTimer,
+  updateLockScreenControls,
+} from './playbackEffects';
+import { startPlayerDriver } from './playerDriver';
+import { soundPreferencesRecord } from './soundRecords';
+import { importedTracksChanged, preferencesLoaded, selectPlayback, selectTimerMinutes } from './soundsSlice';
+
+/** Saves when the app leaves the foreground, so that dragging the volume slider writes nothing. */
+function savePreferencesOnExit(store: StoreApi, { background, storage }: Services): Unsubscribe {
+  return background.visibility.subscribe((visibility) => {
+    const { trackId, volume } = selectPlayback(store.getState());
+    if (visibility === 'foreground' || trackId === null) return;
+    soundPreferencesRecord.save(storage, {
+      trackId,
+      volume,
+      timerMinutes: selectTimerMinutes(store.getState()),
+    });
+  });
+}
+
+export function startSounds(store: StoreApi, services: Services): Unsubscribe {
+  const preferences = soundPreferencesRecord.load(services.storage);
+  if (preferences !== null) store.dispatch(preferencesLoaded(preferences));
+  store.dispatch(importedTracksChanged(loadImportedTracks(services)));
+
+  const subscriptions = [
+    followPlayerStatus,
+    followInterruptions,
+    startPlayerDriver,
+    pauseOnHeadphoneRemoval,
+    runSleepTimer,
+    updateLockScreenControls,
+    savePreferencesOnExit,
+  ].map((startEffect) => startEffect(store, services));
+
+  return () => {
+    for (const unsubscribe of subscriptions) unsubscribe();
+  };
+}
