@@ -5,7 +5,7 @@ import { createFrameReader } from './frameReader';
 import { createMotionDetector } from './motionDetector';
 import { startObjectDetection } from './objectDetection';
 
-const FRAME_INTERVAL_MS = 500;
+export const FRAME_INTERVAL_MS = 500;
 /** Longer side of the analyzed frame. Downscaling to it averages out most sensor noise. */
 export const LUMA_FRAME_SIZE = 64;
 /** Time for a screen transition and the auto-exposure that follows it. */
