@@ -1,0 +1,46 @@
+import type { Clock } from '../../src/services/clock';
+import { createManualClock } from '../fakes/manualClock';
+
+const TICK_INTERVAL_MS = 4;
+/** A longer stall of the page is not caught up, because media and statistics stalled with it. */
+const MAX_TICK_MS = 500;
+
+export interface RealTimeClock extends Clock {
+  /** Fires every timer of the next `durationMs` in order. Media keeps running in real time. */
+  advanceTime(durationMs: number): Promise<void>;
+  setWallTimeMs(wallTimeMs: number): void;
+}
+
+/** Unlike a nested `setTimeout`, a message is not delayed by 4 ms. */
+function createMacrotaskScheduler(): (callback: () => void) => void {
+  const callbacks: (() => void)[] = [];
+  const { port1, port2 } = new MessageChannel();
+  port1.onmessage = () => callbacks.shift()!();
+  return (callback) => {
+    callbacks.push(callback);
+    port2.postMessage(null);
+  };
+}
+
+/** A manual clock that real time advances. */
+export function createRealTimeClock(): RealTimeClock {
+  const clock = createManualClock(createMacrotaskScheduler());
+  clock.setWallTimeMs(Date.now());
+  let lastAdvance = Promise.resolve();
+  let lastTickMs = performance.now();
+
+  function advanceTime(durationMs: number): Promise<void> {
+    lastAdvance = lastAdvance.then(() => clock.advanceTime(durationMs)).catch(reportError);
+    return lastAdvance;
+  }
+
+  async function runTick(): Promise<void> {
+    const elapsedMs = Math.floor(performance.now() - lastTickMs);
+    lastTickMs += elapsedMs;
+    await advanceTime(Math.min(elapsedMs, MAX_TICK_MS));
+    setTimeout(() => void runTick(), TICK_INTERVAL_MS);
+  }
+
+  void runTick();
+  return { ...clock, advanceTime };
+}

@@ -1,0 +1,60 @@
+import type { Locator, Page } from '@playwright/test';
+import type { UnknownAction } from '@reduxjs/toolkit';
+
+import type { PhoneName } from '../../../dev/preview/preview';
+import type { RootState } from '../../../src/features/rootReducer';
+
+export type PhoneDriver = Awaited<ReturnType<typeof createPhoneDriver>>;
+
+export async function createPhoneDriver(page: Page, name: PhoneName) {
+  const handle = await page.evaluateHandle((phoneName) => window.preview[phoneName], name);
+  const screen = page.frameLocator(`iframe[name=${name}]`);
+
+  async function waitForLaunch(): Promise<void> {
+    await page.waitForFunction((phone) => phone.app !== null, handle);
+    await screen.getByRole('button').first().waitFor();
+  }
+
+  function getButton(label: string | RegExp): Locator {
+    return screen.getByRole('button', { name: label });
+  }
+
+  await waitForLaunch();
+
+  return {
+    /** The phone of `dev/preview/phone.ts`: `handle.evaluate((phone) => phone.setWifiConnected(false))`. */
+    handle,
+    screen,
+    getButton,
+    tapButton: (label: string | RegExp) => getButton(label).click(),
+    /** Presses the button until `page.mouse.up()` is called. */
+    async holdButton(label: string | RegExp): Promise<void> {
+      await getButton(label).hover();
+      await page.mouse.down();
+    },
+    async selectState<Value>(selectValue: (state: RootState) => Value): Promise<Value> {
+      return selectValue(await handle.evaluate((phone) => phone.app!.store.getState()));
+    },
+    async dispatchAction(action: UnknownAction): Promise<void> {
+      await handle.evaluate(
+        (phone, json) => void phone.app!.store.dispatch(JSON.parse(json)),
+        JSON.stringify(action),
+      );
+    },
+    setSize: (width: number, height: number) =>
+      handle.evaluate((phone, size) => phone.size.setValue(size), { width, height }),
+    setTextScale: (scale: number) =>
+      handle.evaluate((phone, value) => phone.textScale.setValue(value), scale),
+    /** Closes the app and launches it again on the same storage. */
+    async relaunchApp(): Promise<void> {
+      await handle.evaluate((phone) => (phone.app = null));
+      await page.frame(name)!.goto(page.url());
+      await waitForLaunch();
+    },
+    /** Returns the screen as a PNG, and writes it to `path` if one is given. */
+    async captureScreenshot(path?: string): Promise<Buffer> {
+      const clip = (await page.locator(`#${name}-screen`).boundingBox())!;
+      return page.screenshot({ path, clip, style: '.phone { border-radius: 0 }' });
+    },
+  };
+}
