@@ -1,0 +1,10 @@
+/** Writes assets/licenses.json, which the Licenses screen shows. */
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { collectLicenses } from './collectLicenses';
+
+writeFileSync(
+  path.join(__dirname, '../../assets/licenses.json'),
+  `${JSON.stringify(collectLicenses(), null, 2)}\n`,
+);
