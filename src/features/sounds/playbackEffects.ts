@@ -3,7 +3,7 @@ import type { Unsubscribe } from '../../services/observable';
 import type { Services } from '../../services/services';
 import type { RootState } from '../rootReducer';
 import { selectIsSessionOpen } from '../session/selectors';
-import { observeState, type StoreApi } from '../store';
+import { observeState, runWhile, type StoreApi } from '../store';
 import {
   fadeOutRequested,
   interruptionChanged,
@@ -20,23 +20,6 @@ import {
 /** Long enough that the end of the sound does not wake a child. */
 const TIMER_FADE_OUT_MS = 30_000;
 const ROUTE_POLL_INTERVAL_MS = 500;
-
-/** Like `observeState`, for a listener that starts a timer. The timer is cancelled at the next change. */
-function observeStateWithTimer<Value>(
-  store: StoreApi,
-  selectValue: (state: RootState) => Value,
-  startTimer: (value: Value) => Unsubscribe | undefined,
-): Unsubscribe {
-  let cancelTimer: Unsubscribe | undefined;
-  const unsubscribe = observeState(store, selectValue, (value) => {
-    cancelTimer?.();
-    cancelTimer = startTimer(value);
-  });
-  return () => {
-    unsubscribe();
-    cancelTimer?.();
-  };
-}
 
 /** Copies the real player's status to the store, including changes that the OS or the lock screen made. */
 export function followPlayerStatus(store: StoreApi, { clock, soundPlayer }: Services): Unsubscribe {
@@ -62,30 +45,36 @@ function isExternalRoute(route: AudioRoute): boolean {
 
 /** iOS pauses the player when headphones disconnect. Android would continue on the loudspeaker. */
 export function pauseOnHeadphoneRemoval(store: StoreApi, { audioSession, clock }: Services): Unsubscribe {
-  return observeStateWithTimer(
+  return runWhile(
     store,
     (state) => selectPlayback(state).isPlaying,
-    (isPlaying) => {
-      if (!isPlaying) return undefined;
+    (scope) => {
       let previousRoute = audioSession.getOutput().route;
-      return clock.setInterval(() => {
+      function checkRoute() {
         const { route } = audioSession.getOutput();
         if (isExternalRoute(previousRoute) && route === 'speaker') store.dispatch(pauseRequested());
         previousRoute = route;
-      }, ROUTE_POLL_INTERVAL_MS);
+      }
+      scope.add(clock.setInterval(checkRoute, ROUTE_POLL_INTERVAL_MS));
     },
   );
 }
 
 export function runSleepTimer(store: StoreApi, { clock }: Services): Unsubscribe {
-  return observeStateWithTimer(store, selectTimerEndsAtMs, (endsAtMs) => {
-    if (endsAtMs === null) return undefined;
+  let cancelTimeout: Unsubscribe | undefined;
+  const unsubscribe = observeState(store, selectTimerEndsAtMs, (endsAtMs) => {
+    cancelTimeout?.();
+    if (endsAtMs === null) return;
     const getRemainingMs = () => Math.max(0, endsAtMs - clock.getMonotonicMs());
-    return clock.setTimeout(
+    cancelTimeout = clock.setTimeout(
       () => store.dispatch(fadeOutRequested({ durationMs: getRemainingMs() })),
       Math.max(0, getRemainingMs() - TIMER_FADE_OUT_MS),
     );
   });
+  return () => {
+    unsubscribe();
+    cancelTimeout?.();
+  };
 }
 
 /** During a session a lock-screen pause button would look as if it controlled the monitor. */

@@ -1,6 +1,7 @@
 import type { Unsubscribe } from '../../services/observable';
 import type { Services } from '../../services/services';
 import type { SoundSource } from '../../services/soundPlayer';
+import { createCleanupScope } from '../cleanupScope';
 import { observeState, type StoreApi } from '../store';
 import type { Track } from './catalog';
 import { createLevelRamp } from './levelRamp';
@@ -75,15 +76,11 @@ export function startPlayerDriver(store: StoreApi, { clock, soundPlayer }: Servi
     else ducking.setLevel(level);
   }
 
-  const subscriptions = [
-    observeState(store, selectVolume, applyGain),
-    observeState(store, selectIsDucked, applyDucking),
-    observeState(store, selectPlaybackRequest, applyRequest),
-  ];
-
-  return () => {
-    for (const unsubscribe of subscriptions) unsubscribe();
-    ducking.cancel();
-    stopPlayer();
-  };
+  const scope = createCleanupScope();
+  scope.add(stopPlayer);
+  scope.add(ducking.cancel);
+  scope.add(observeState(store, selectVolume, applyGain));
+  scope.add(observeState(store, selectIsDucked, applyDucking));
+  scope.add(observeState(store, selectPlaybackRequest, applyRequest));
+  return scope.dispose;
 }

@@ -1,5 +1,6 @@
 import type { Unsubscribe } from '../../services/observable';
 import type { Services } from '../../services/services';
+import { createCleanupScope } from '../cleanupScope';
 import type { StoreApi } from '../store';
 import { loadImportedTracks } from './importedLibrary';
 import {
@@ -31,17 +32,13 @@ export function startSounds(store: StoreApi, services: Services): Unsubscribe {
   if (preferences !== null) store.dispatch(preferencesLoaded(preferences));
   store.dispatch(importedTracksChanged(loadImportedTracks(services)));
 
-  const subscriptions = [
-    followPlayerStatus,
-    followInterruptions,
-    startPlayerDriver,
-    pauseOnHeadphoneRemoval,
-    runSleepTimer,
-    updateLockScreenControls,
-    savePreferencesOnExit,
-  ].map((startEffect) => startEffect(store, services));
-
-  return () => {
-    for (const unsubscribe of subscriptions) unsubscribe();
-  };
+  const scope = createCleanupScope();
+  scope.add(followPlayerStatus(store, services));
+  scope.add(followInterruptions(store, services));
+  scope.add(startPlayerDriver(store, services));
+  scope.add(pauseOnHeadphoneRemoval(store, services));
+  scope.add(runSleepTimer(store, services));
+  scope.add(updateLockScreenControls(store, services));
+  scope.add(savePreferencesOnExit(store, services));
+  return scope.dispose;
 }
