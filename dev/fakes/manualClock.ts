@@ -16,17 +16,20 @@ interface Timer {
 
 const INITIAL_WALL_TIME_MS = Date.UTC(2027, 0, 10, 13, 0, 0);
 
-// Captured at import, so that fake timers installed later cannot block it. Browsers lack setImmediate.
-const scheduleMacrotask: (callback: () => void) => void = globalThis.setImmediate ?? globalThis.setTimeout;
+// Captured at import, so that fake timers installed later cannot block `advanceTime`.
+const { setImmediate: scheduleImmediate } = globalThis;
 
-function flushMicrotasks(): Promise<void> {
-  return new Promise((resolve) => scheduleMacrotask(resolve));
-}
-
-export function createManualClock(): ManualClock {
+/** A browser, which lacks `setImmediate`, must pass `scheduleMacrotask`. */
+export function createManualClock(
+  scheduleMacrotask: (callback: () => void) => void = scheduleImmediate,
+): ManualClock {
   const timers = new Set<Timer>();
   let monotonicMs = 0;
   let wallOffsetMs = INITIAL_WALL_TIME_MS;
+
+  function flushMicrotasks(): Promise<void> {
+    return new Promise((resolve) => scheduleMacrotask(resolve));
+  }
 
   function addTimer(timer: Timer) {
     timers.add(timer);
