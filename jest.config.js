@@ -6,6 +6,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'expo',
   '@expo',
   '@livekit',
+  'nitro-core',
   '@noble',
   '@scure',
   '@reduxjs',
