@@ -65,7 +65,6 @@ const cameraStatusSchema = v.object({
   thermal: v.picklist(['nominal', 'high', 'critical']),
   facingMode: facingModeSchema,
   interruption: v.nullable(v.picklist(['call', 'background', 'cameraInUse', 'systemPressure'])),
-  isMonitoring: v.boolean(),
   isMicrophoneSilent: v.boolean(),
   isDark: v.boolean(),
   unavailableDetectors: v.array(v.picklist(DETECTOR_NAMES)),

@@ -28,3 +28,12 @@ export function createObservableValue<Value>(initialValue: Value): MutableObserv
     },
   };
 }
+
+/** Calls `listener` with the current value now, and on each change. */
+export function followValue<Value>(
+  observable: ObservableValue<Value>,
+  listener: (value: Value) => void,
+): Unsubscribe {
+  listener(observable.getValue());
+  return observable.subscribe(listener);
+}

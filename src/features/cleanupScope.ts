@@ -1,0 +1,30 @@
+import type { Unsubscribe } from '../services/observable';
+
+/** Collects the timers, listeners and resources of one object, so that one call releases them all. */
+export interface CleanupScope {
+  /** On a disposed scope `cleanup` runs at once, which releases the result of late asynchronous work. */
+  add(cleanup: Unsubscribe): void;
+  /** Runs the cleanups in reverse order. One that throws does not stop the others. */
+  dispose(): void;
+  isDisposed(): boolean;
+}
+
+export function createCleanupScope(): CleanupScope {
+  const cleanups: Unsubscribe[] = [];
+  let isDisposed = false;
+
+  function dispose(): void {
+    isDisposed = true;
+    try {
+      cleanups.pop()?.();
+    } finally {
+      if (cleanups.length > 0) dispose();
+    }
+  }
+
+  return {
+    add: (cleanup) => (isDisposed ? cleanup() : void cleanups.push(cleanup)),
+    dispose,
+    isDisposed: () => isDisposed,
+  };
+}

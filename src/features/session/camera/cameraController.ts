@@ -1,0 +1,59 @@
+import { openRoomCapture } from '../../../media/capture';
+import { followValue } from '../../../services/observable';
+import { createCleanupScope } from '../../cleanupScope';
+import { pollBattery } from '../batteryPolling';
+import { cameraStatusChanged, selectCameraStatus } from '../cameraStatusSlice';
+import type { CameraController } from '../controllers';
+import { pairingStepChanged } from '../pairingSlice';
+import { obtainPermissions } from '../permissions';
+import type { SessionContext } from '../sessionContext';
+import { sessionEnded, type EndReason } from '../sessionSlice';
+import { startCameraPairing, type CameraPairing } from './cameraPairing';
+import { createCaptureControl, type CaptureControl } from './captureControl';
+
+/** Takes the Camera from its permissions to the end of one session. */
+export function createCameraController(context: SessionContext): CameraController {
+  const { store, services, controllers } = context;
+  const scope = createCleanupScope();
+  let captureControl: CaptureControl | null = null;
+  let pairing: CameraPairing | null = null;
+
+  function finishSession(reason: EndReason): void {
+    pairing?.sendEnd(reason);
+    store.dispatch(sessionEnded(reason));
+    scope.dispose();
+  }
+
+  async function startCapture(): Promise<void> {
+    store.dispatch(pairingStepChanged({ step: 'preparing' }));
+    const { facingMode } = selectCameraStatus(store.getState());
+    const capture = await openRoomCapture(services.webRtc, facingMode).catch(() => null);
+    if (capture !== null) scope.add(() => services.webRtc.releaseStream(capture));
+    if (scope.isDisposed()) return;
+    if (capture === null)
+      return void store.dispatch(pairingStepChanged({ step: 'failed', cause: 'capture' }));
+
+    controllers.videoStream.setValue(capture);
+    scope.add(() => controllers.videoStream.setValue(null));
+    scope.add(
+      followValue(services.captureTap.interruption, (interruption) =>
+        store.dispatch(cameraStatusChanged({ interruption })),
+      ),
+    );
+    pollBattery(services, scope, (battery) => store.dispatch(cameraStatusChanged({ battery })));
+    captureControl = createCaptureControl(context, scope, capture);
+    pairing = startCameraPairing(context, scope, { capture, captureControl, onEnd: finishSession });
+  }
+
+  void obtainPermissions(context, scope, 'camera', () => void startCapture());
+
+  return {
+    role: 'camera',
+    endSession: () => finishSession('user'),
+    flipCamera() {
+      const { facingMode } = selectCameraStatus(store.getState());
+      captureControl?.setFacingMode(facingMode === 'user' ? 'environment' : 'user');
+    },
+    dispose: scope.dispose,
+  };
+}

@@ -1,0 +1,118 @@
+import type { Route } from '../../../media/iceCandidateFilter';
+import { createReceivingPeer, type ReceivingPeer } from '../../../media/receivingPeer';
+import type { Signal } from '../../../protocol/controlMessage';
+import { deriveMediaKey, type SessionCredentials } from '../../../protocol/credentials';
+import { createCleanupScope, type CleanupScope } from '../../cleanupScope';
+import { setPlaybackDucked } from '../../sounds/playbackCommands';
+import { createWatchdog } from '../../watchdog';
+import { cameraStatusChanged } from '../cameraStatusSlice';
+import type { CameraLink } from '../link';
+import type { SessionContext } from '../sessionContext';
+import { TALK_REPEAT_INTERVAL_MS } from '../timeouts';
+
+/** Ends a press whose release message was lost. */
+const PRESS_TIMEOUT_MS = 3 * TALK_REPEAT_INTERVAL_MS;
+/** Lets the last word leave the jitter buffer and the speaker before the microphone is unmuted. */
+const RELEASE_DELAY_MS = 250;
+const PACKET_POLL_INTERVAL_MS = 100;
+
+interface CameraTalkOptions {
+  credentials: SessionCredentials;
+  link: CameraLink;
+  onActiveChange(isActive: boolean): void;
+  onDecryptFailure(): void;
+}
+
+export interface CameraTalk {
+  setRoute(route: Route): void;
+  handleSignal(signal: Signal): void;
+  setPressed(isPressed: boolean): void;
+}
+
+/** Plays the Viewer's speech, with the microphone muted and soothing audio ducked meanwhile. */
+export function createCameraTalk(
+  { store, services }: SessionContext,
+  scope: CleanupScope,
+  { credentials, link, onActiveChange, onDecryptFailure }: CameraTalkOptions,
+): CameraTalk {
+  const { captureTap, clock, crypto, webRtc } = services;
+  const releaseWatchdog = createWatchdog(clock, endPress);
+  let peer: ReceivingPeer | null = null;
+  let route: Route | null = null;
+  let pressScope: CleanupScope | null = null;
+
+  function openPeer(): ReceivingPeer {
+    const newPeer = createReceivingPeer({
+      webRtc,
+      name: 'talk',
+      key: deriveMediaKey(crypto, credentials, 'talk'),
+      sendSignal: (body) => link.send({ t: 'signal', body }),
+      onDecryptFailure,
+      // `isTalkAudible` stays false, which the Viewer shows. Its next press restarts ICE.
+      onError: () => undefined,
+    });
+    scope.add(newPeer.close);
+    if (route !== null) newPeer.setRoute(route);
+    newPeer.setVolume(pressScope === null ? 0 : 1);
+    return newPeer;
+  }
+
+  function setActive(isActive: boolean): void {
+    captureTap.setMicrophoneMuted(isActive);
+    peer?.setVolume(isActive ? 1 : 0);
+    store.dispatch(setPlaybackDucked(isActive));
+    onActiveChange(isActive);
+  }
+
+  /** Reports speech as audible only while its packets arrive. */
+  function watchPackets(watchScope: CleanupScope): void {
+    const reportAudible = (isTalkAudible: boolean) => store.dispatch(cameraStatusChanged({ isTalkAudible }));
+    const silenceWatchdog = createWatchdog(clock, () => reportAudible(false));
+    let previousPacketCount = Infinity;
+
+    async function samplePackets(): Promise<void> {
+      const counters = await peer?.readCounters().catch(() => undefined);
+      if (counters === undefined || watchScope.isDisposed()) return;
+      if (counters.audioPacketCount > previousPacketCount) {
+        reportAudible(true);
+        silenceWatchdog.restart(TALK_REPEAT_INTERVAL_MS);
+      }
+      previousPacketCount = counters.audioPacketCount;
+    }
+
+    void samplePackets();
+    watchScope.add(() => reportAudible(false));
+    watchScope.add(silenceWatchdog.stop);
+    watchScope.add(clock.setInterval(() => void samplePackets(), PACKET_POLL_INTERVAL_MS));
+  }
+
+  function beginPress(): void {
+    pressScope = createCleanupScope();
+    setActive(true);
+    pressScope.add(() => setActive(false));
+    watchPackets(pressScope);
+  }
+
+  function endPress(): void {
+    releaseWatchdog.stop();
+    pressScope?.dispose();
+    pressScope = null;
+  }
+
+  scope.add(endPress);
+
+  return {
+    setRoute(newRoute) {
+      route = newRoute;
+      peer?.setRoute(newRoute);
+    },
+    handleSignal(signal) {
+      peer ??= openPeer();
+      peer.handleSignal(signal);
+    },
+    setPressed(isPressed) {
+      if (isPressed && pressScope === null) beginPress();
+      if (pressScope !== null) releaseWatchdog.restart(isPressed ? PRESS_TIMEOUT_MS : RELEASE_DELAY_MS);
+    },
+  };
+}

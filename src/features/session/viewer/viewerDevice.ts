@@ -1,0 +1,63 @@
+import type { CleanupScope } from '../../cleanupScope';
+import { runWhile } from '../../store';
+import { createWatchdog } from '../../watchdog';
+import { pollBattery } from '../batteryPolling';
+import { audioOutputSampled, deviceChanged } from '../deviceSlice';
+import type { ViewerLink } from '../link';
+import type { SessionContext } from '../sessionContext';
+import { pauseChanged, selectIsStarted } from '../sessionSlice';
+import { LINK_TIMEOUT_MS } from '../timeouts';
+
+const OUTPUT_POLL_INTERVAL_MS = 1_000;
+
+/** Keeps the Viewer's volume, audio route and battery in the store. */
+export function sampleViewerDevice({ store, services }: SessionContext, scope: CleanupScope): void {
+  const sampleOutput = () => store.dispatch(audioOutputSampled(services.audioSession.getOutput()));
+  sampleOutput();
+  scope.add(services.clock.setInterval(sampleOutput, OUTPUT_POLL_INTERVAL_MS));
+  pollBattery(services, scope, (battery) => store.dispatch(deviceChanged({ battery })));
+}
+
+export interface InterruptionFollower {
+  notifyLinkConfirmed(): void;
+}
+
+/**
+ * Pauses the session while a call holds the Viewer's audio. iOS suspends the app during a call, so afterwards
+ * the pause lasts until the link is confirmed: a reconnection that takes a moment sounds no alarm.
+ */
+export function followAudioInterruptions(
+  { store, services }: SessionContext,
+  scope: CleanupScope,
+  link: ViewerLink,
+): InterruptionFollower {
+  const { isInterrupted } = services.audioSession;
+  const resumeWatchdog = createWatchdog(services.clock, () => setPaused(false));
+  scope.add(resumeWatchdog.stop);
+
+  function setPaused(isPaused: boolean): void {
+    resumeWatchdog.stop();
+    if (isPaused === store.getState().session.isPaused) return;
+    link.send({ t: 'configure', body: { paused: isPaused } });
+    store.dispatch(pauseChanged(isPaused));
+  }
+
+  function handleInterruptionChange(): void {
+    if (isInterrupted.getValue()) return setPaused(true);
+    resumeWatchdog.restart(LINK_TIMEOUT_MS);
+    link.send({ t: 'ping', body: {} });
+  }
+
+  scope.add(
+    runWhile(store, selectIsStarted, (startedScope) => {
+      setPaused(isInterrupted.getValue());
+      startedScope.add(isInterrupted.subscribe(handleInterruptionChange));
+    }),
+  );
+
+  return {
+    notifyLinkConfirmed() {
+      if (!isInterrupted.getValue()) setPaused(false);
+    },
+  };
+}

@@ -1,0 +1,122 @@
+import type { Route } from '../../../media/iceCandidateFilter';
+import { createReceivingPeer } from '../../../media/receivingPeer';
+import type { Signal } from '../../../protocol/controlMessage';
+import { deriveMediaKey, type SessionCredentials } from '../../../protocol/credentials';
+import type { MediaTrack } from '../../../services/webRtc';
+import type { CleanupScope } from '../../cleanupScope';
+import type { RootState } from '../../rootReducer';
+import { selectSettings } from '../../settings/settingsSlice';
+import { observeState, runWhile } from '../../store';
+import { createWatchdog } from '../../watchdog';
+import type { ViewerLink } from '../link';
+import type { SessionContext } from '../sessionContext';
+import { selectIsStarted, selectSessionState } from '../sessionSlice';
+import { startMediaMonitor, type MediaMonitor } from './mediaMonitor';
+
+/** Picture-in-picture is reported just after the app leaves the foreground. The delay spans that gap. */
+const VIDEO_PAUSE_DELAY_MS = 1_000;
+/** Both phones are in one room at Start, so the sound rises slowly enough to mute feedback. */
+const FADE_IN_STEP_COUNT = 10;
+const FADE_IN_STEP_INTERVAL_MS = 200;
+
+interface ViewerStreamOptions {
+  credentials: SessionCredentials;
+  expectedFingerprint: string;
+  link: ViewerLink;
+  onConnected(): void;
+  onDecryptFailure(): void;
+}
+
+export interface ViewerStream {
+  /** Call for each control connection, before the link is confirmed. */
+  handleConnection(route: Route): void;
+  handleSignal(signal: Signal): void;
+}
+
+function selectIsVideoVisible({ device, viewer }: RootState): boolean {
+  if (device.visibility === 'locked') return false;
+  return device.pictureInPicture !== 'inactive' || (device.visibility === 'foreground' && !viewer.isDimmed);
+}
+
+function selectIsStreamAudible(state: RootState): boolean {
+  const isSilencedByLock = state.device.visibility === 'locked' && !selectSettings(state).lockedAudio;
+  return selectIsStarted(state) && !state.viewer.isMuted && !isSilencedByLock;
+}
+
+/** Receives the Camera's audio and video, and requests video only while someone can see it. */
+export function createViewerStream(
+  context: SessionContext,
+  scope: CleanupScope,
+  { credentials, expectedFingerprint, link, onConnected, onDecryptFailure }: ViewerStreamOptions,
+): ViewerStream {
+  const { store, services, controllers } = context;
+  const { clock, crypto, webRtc } = services;
+  const videoPauseTimer = createWatchdog(clock, () => setVideoEnabled(false));
+  let monitor: MediaMonitor | null = null;
+  let isVideoEnabled = true;
+
+  const peer = createReceivingPeer({
+    webRtc,
+    name: 'stream',
+    key: deriveMediaKey(crypto, credentials, 'stream'),
+    expectedFingerprint,
+    sendSignal: (body) => link.send({ t: 'signal', body }),
+    onVideoTrack: publishVideoTrack,
+    onConnected() {
+      monitor ??= startMediaMonitor(context, scope, peer);
+      monitor.setVideoExpected(isVideoEnabled);
+      onConnected();
+    },
+    onDecryptFailure,
+    // Missing media is what matters: the connect timeout or the monitor reports it, whatever the cause.
+    onError: () => undefined,
+  });
+  scope.add(peer.close);
+
+  function publishVideoTrack(track: MediaTrack): void {
+    const stream = webRtc.createMediaStream([track]);
+    controllers.videoStream.setValue(stream);
+    scope.add(() => {
+      controllers.videoStream.setValue(null);
+      webRtc.releaseStream(stream);
+    });
+  }
+
+  function setVideoEnabled(isEnabled: boolean): void {
+    videoPauseTimer.stop();
+    if (isEnabled === isVideoEnabled) return;
+    isVideoEnabled = isEnabled;
+    link.send({ t: 'configure', body: { videoEnabled: isEnabled } });
+    monitor?.setVideoExpected(isEnabled);
+  }
+
+  function fadeInAudio(audibleScope: CleanupScope): void {
+    let stepIndex = 0;
+    function raiseVolume(): void {
+      stepIndex += 1;
+      peer.setVolume(stepIndex / FADE_IN_STEP_COUNT);
+      if (stepIndex === FADE_IN_STEP_COUNT) stopFade();
+    }
+    const stopFade = clock.setInterval(raiseVolume, FADE_IN_STEP_INTERVAL_MS);
+    audibleScope.add(() => peer.setVolume(0));
+    audibleScope.add(stopFade);
+    raiseVolume();
+  }
+
+  scope.add(videoPauseTimer.stop);
+  scope.add(
+    observeState(store, selectIsVideoVisible, (isVisible) =>
+      isVisible ? setVideoEnabled(true) : videoPauseTimer.restart(VIDEO_PAUSE_DELAY_MS),
+    ),
+  );
+  scope.add(runWhile(store, selectIsStreamAudible, fadeInAudio));
+
+  return {
+    handleConnection(route) {
+      peer.setRoute(route);
+      link.send({ t: 'configure', body: { videoEnabled: isVideoEnabled } });
+      if (selectSessionState(store.getState()) === 'reconnecting') monitor?.awaitMedia();
+    },
+    handleSignal: peer.handleSignal,
+  };
+}
