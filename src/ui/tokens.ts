@@ -4,6 +4,7 @@ export const colors = {
   surfaceControl: '#1B2239',
   surfaceRaised: '#212944',
   surfaceSelected: '#2F3659',
+  faultBackground: '#1E0F16',
   faultSurface: '#2E161C',
   faultBorder: 'rgba(255, 143, 128, 0.4)',
   divider: 'rgba(255, 255, 255, 0.07)',
@@ -31,7 +32,7 @@ export type ColorName = keyof typeof colors;
 /** Vertical gradients, from top to bottom. */
 export const gradients = {
   screen: ['#141A3A', colors.background],
-  fault: ['#26121A', colors.background],
+  fault: [colors.faultBackground, colors.background],
   sheet: ['#1A2140', '#10152A'],
   primary: ['#FFD08A', '#F9B05A'],
   alarm: ['#FF9F8F', '#FA8274'],

@@ -1,0 +1,134 @@
+import Clock from 'lucide-react-native/icons/clock';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { Fragment, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { END_MESSAGES } from '../../features/alerts/messages';
+import { useAppDispatch, useAppSelector } from '../../features/hooks';
+import { closeSession } from '../../features/session/commands';
+import type { SessionSummary } from '../../features/summary/sessionSummary';
+import { selectHasSummarySaveFailed } from '../../features/summary/summarySlice';
+import { Button } from '../../ui/Button';
+import { formatDuration, getDurationParts } from '../../ui/format';
+import { layoutStyles } from '../../ui/layout';
+import { DividedList } from '../../ui/ListRow';
+import { NightSkyHeader } from '../../ui/NightSkyHeader';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { sizes, spacing } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+import { MomentRow } from '../shared/MomentRow';
+import { MomentsSheet } from '../shared/MomentsSheet';
+import { MomentCounts } from './MomentCounts';
+import { getSummaryHeadline } from './summaryHeadline';
+import { Timeline } from './Timeline';
+
+const RECENT_MOMENT_COUNT = 3;
+
+const END_NOTICES = {
+  peerEnded: { tone: 'info', icon: Smartphone, title: 'Ended on the other phone' },
+  timeLimit: { tone: 'info', icon: Clock, title: 'Time limit reached' },
+  lost: { tone: 'fault', icon: WifiOff, title: 'Connection lost' },
+  decryptFail: { tone: 'fault', icon: ShieldAlert, title: 'Encryption check failed' },
+} as const;
+
+function DurationHeader({ durationSec }: { durationSec: number }) {
+  return (
+    <NightSkyHeader>
+      <View
+        accessible
+        role="heading"
+        aria-label={`Summary, ${formatDuration(durationSec)}`}
+        style={styles.title}
+      >
+        <Text variant="label" color="textSecondary" maxScale={1.4}>
+          Summary
+        </Text>
+        <View style={styles.duration}>
+          {getDurationParts(durationSec).map(({ value, unit }) => (
+            <Fragment key={unit}>
+              <Text variant="duration">{value}</Text>
+              <Text variant="heading" color="textSecondary" maxScale={1.1} style={styles.unit}>
+                {unit}
+              </Text>
+            </Fragment>
+          ))}
+        </View>
+      </View>
+    </NightSkyHeader>
+  );
+}
+
+function RecentMoments({ moments, onSeeAll }: Pick<SessionSummary, 'moments'> & { onSeeAll(): void }) {
+  const seeAllLabel = `See all ${moments.length}`;
+  return (
+    <View>
+      <View style={styles.momentsHeader}>
+        <Text role="heading" variant="section" style={layoutStyles.fill}>
+          Moments
+        </Text>
+        {moments.length > RECENT_MOMENT_COUNT && (
+          <Touchable aria-label={seeAllLabel} onPress={() => onSeeAll()} style={styles.momentsHeader}>
+            <Text variant="pill" color="accent">
+              {seeAllLabel}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+      {moments.length === 0 && <Text color="textSecondary">No Moments in this session.</Text>}
+      <DividedList>
+        {moments.slice(0, RECENT_MOMENT_COUNT).map((moment) => (
+          <MomentRow key={moment.id} moment={moment} />
+        ))}
+      </DividedList>
+    </View>
+  );
+}
+
+export function SessionRecap({ summary }: { summary: SessionSummary }) {
+  const dispatch = useAppDispatch();
+  const hasSaveFailed = useAppSelector(selectHasSummarySaveFailed);
+  const [isListOpen, setIsListOpen] = useState(false);
+  const { endReason, moments } = summary;
+
+  return (
+    <Screen
+      hero={<DurationHeader durationSec={summary.durationSec} />}
+      contentStyle={styles.content}
+      footer={
+        <>
+          {endReason === 'user' && (
+            <Text color="textSecondary" isCentered maxScale={1.4}>
+              {END_MESSAGES.user}
+            </Text>
+          )}
+          <Button label="Done" onPress={() => dispatch(closeSession())} />
+        </>
+      }
+      overlay={isListOpen && <MomentsSheet moments={moments} onClose={() => setIsListOpen(false)} />}
+    >
+      {endReason !== 'user' && <Notice {...END_NOTICES[endReason]} message={END_MESSAGES[endReason]} />}
+      {hasSaveFailed && (
+        <Notice
+          title="This Summary wasn’t saved"
+          message="This phone may be full. Read it before you close the app."
+        />
+      )}
+      <Text variant="heading">{getSummaryHeadline(summary)}</Text>
+      <Timeline summary={summary} />
+      <MomentCounts summary={summary} />
+      <RecentMoments moments={moments} onSeeAll={() => setIsListOpen(true)} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { marginTop: spacing.md },
+  duration: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xxs },
+  unit: { marginRight: spacing.xs },
+  content: { gap: spacing.sm },
+  momentsHeader: { minHeight: sizes.target, flexDirection: 'row', alignItems: 'center' },
+});

@@ -1,0 +1,61 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { selectBannerMoment, warningDismissed } from '../../features/alerts/alertsSlice';
+import { selectFaults } from '../../features/alerts/faults';
+import { selectVisibleWarning } from '../../features/alerts/warnings';
+import { useAppDispatch, useAppSelector } from '../../features/hooks';
+import { IconButton } from '../../ui/IconButton';
+import { Notice } from '../../ui/Notice';
+import { spacing } from '../../ui/tokens';
+import { MomentBanner } from './MomentBanner';
+
+interface LiveAlertsProps {
+  /** Shows titles without their messages, where space is short. */
+  isCompact: boolean;
+  /** Rendered when there is nothing to report. */
+  fallback?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The current fault, then a Moment or a warning. A silenced fault stays here until it is resolved. */
+export function LiveAlerts({ isCompact, fallback, style }: LiveAlertsProps) {
+  const dispatch = useAppDispatch();
+  const fault = useAppSelector((state) => selectFaults(state)[0]);
+  const moment = useAppSelector(selectBannerMoment);
+  const warning = useAppSelector(selectVisibleWarning);
+  if (!fault && !moment && !warning) return fallback;
+
+  return (
+    <View style={[styles.alerts, style]}>
+      {fault && (
+        <Notice
+          tone="fault"
+          icon={TriangleAlert}
+          title={fault.title}
+          message={isCompact ? undefined : fault.body}
+        />
+      )}
+      {moment && <MomentBanner key={moment.id} moment={moment} isCompact={isCompact || Boolean(fault)} />}
+      {!moment && warning && (
+        <Notice
+          tone="fault"
+          title={warning.title}
+          message={isCompact || fault ? undefined : warning.body}
+          trailing={
+            <IconButton
+              label="Dismiss warning"
+              icon={X}
+              variant="plain"
+              onPress={() => dispatch(warningDismissed(warning.id))}
+            />
+          }
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ alerts: { gap: spacing.xs } });

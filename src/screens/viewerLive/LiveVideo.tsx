@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useAppSelector } from '../../features/hooks';
+import { useVideoStream } from '../../features/session/hooks';
+import { selectIsVideoFresh } from '../../features/session/selectors';
+import { useServices } from '../../services/ServicesContext';
+import { layoutStyles } from '../../ui/layout';
+import { createActivationProps } from '../shared/activationProps';
+import { DetailedVideoCover, VideoCover } from './VideoCover';
+import { ZoomableView } from './ZoomableView';
+
+interface LiveVideoProps {
+  aspectRatio: number;
+  /** True in a picture-in-picture window, where only a short title fits. */
+  isMiniature: boolean;
+  onAspectRatioChange(aspectRatio: number): void;
+  onTap(): void;
+}
+
+/** The Camera's picture while it is fresh, and a cover otherwise. */
+export function LiveVideo({ aspectRatio, isMiniature, onAspectRatioChange, onTap }: LiveVideoProps) {
+  const { VideoView } = useServices().views;
+  const stream = useVideoStream();
+  const isFresh = useAppSelector(selectIsVideoFresh);
+
+  return (
+    <>
+      <View
+        accessible={isFresh}
+        aria-hidden={!isFresh}
+        role="img"
+        aria-label="Live video"
+        {...createActivationProps('Full screen', onTap)}
+        style={StyleSheet.absoluteFill}
+      >
+        <ZoomableView aspectRatio={aspectRatio} onTap={onTap}>
+          <VideoView
+            stream={isFresh ? stream : null}
+            fit="contain"
+            pictureInPictureCover={<VideoCover />}
+            onSizeChange={({ width, height }) => onAspectRatioChange(width / height)}
+            style={layoutStyles.fill}
+          />
+        </ZoomableView>
+      </View>
+      {!isFresh && (isMiniature ? <VideoCover /> : <DetailedVideoCover />)}
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { useAppDispatch, useAppSelector } from '../../features/hooks';
+import { selectCameraStatus } from '../../features/session/cameraStatusSlice';
+import { requestSoothe } from '../../features/session/commands';
+import { selectSootheTracks } from '../../features/session/selectors';
+import type { SootheRequest } from '../../protocol/controlMessage';
+import { Button } from '../../ui/Button';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { Sheet } from '../../ui/Sheet';
+import { sizes, spacing } from '../../ui/tokens';
+import { TrackTile } from '../../ui/TrackTile';
+import { VolumeSlider } from '../../ui/VolumeSlider';
+import { getSootheSubtitle, getStopLabel, isSoothing } from './sootheLabels';
+
+type SootheSelection = Omit<SootheRequest, 'play'>;
+
+const TILE_SIZE = 92;
+const VISUAL_OPTIONS = [
+  { value: 'off', label: 'No light' },
+  { value: 'stars', label: 'Stars' },
+  { value: 'nightLight', label: 'Night light' },
+] as const;
+
+function hasContent({ trackId, visual }: SootheSelection): boolean {
+  return trackId !== null || visual !== 'off';
+}
+
+/** The selection is local. The subtitle, the playing badge and the button show the Camera's real state. */
+export function SootheSheet({ onClose }: { onClose(): void }) {
+  const dispatch = useAppDispatch();
+  const tracks = useAppSelector(selectSootheTracks);
+  const playback = useAppSelector((state) => selectCameraStatus(state).playback);
+  const isActive = isSoothing(playback);
+  const [selection, setSelection] = useState<SootheSelection>({
+    // A track that was stopped must not restart when only the running light is changed.
+    trackId: isActive && !playback.isPlaying ? null : playback.trackId,
+    visual: playback.visual,
+    volume: playback.volume,
+  });
+
+  function changeSelection(changes: Partial<SootheSelection>) {
+    const nextSelection = { ...selection, ...changes };
+    setSelection(nextSelection);
+    if (isActive) dispatch(requestSoothe({ ...nextSelection, play: hasContent(nextSelection) }));
+  }
+
+  return (
+    <Sheet
+      title="Soothe"
+      subtitle={getSootheSubtitle(playback)}
+      hasCloseButton
+      isInline
+      onClose={onClose}
+      footer={
+        <Button
+          label={isActive ? getStopLabel(playback) : 'Play on the Camera'}
+          icon={isActive ? Square : Play}
+          isIconFilled
+          isDisabled={!isActive && !hasContent(selection)}
+          onPress={() => dispatch(requestSoothe({ ...selection, play: !isActive }))}
+        />
+      }
+    >
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.tracks}
+        contentContainerStyle={styles.trackRow}
+      >
+        {tracks.map(({ id, title }) => (
+          <TrackTile
+            key={id}
+            trackId={id}
+            title={title}
+            size={TILE_SIZE}
+            titleLineCount={1}
+            isSelected={id === selection.trackId}
+            isPlaying={playback.isPlaying && id === playback.trackId}
+            onPress={() => changeSelection({ trackId: id === selection.trackId ? null : id })}
+          />
+        ))}
+      </ScrollView>
+      <SegmentedControl
+        label="Light on the Camera screen"
+        options={VISUAL_OPTIONS}
+        value={selection.visual}
+        onChange={(visual) => changeSelection({ visual })}
+      />
+      <VolumeSlider
+        label="Camera volume"
+        value={selection.volume}
+        onChange={(volume) => changeSelection({ volume })}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  tracks: { flexGrow: 0, marginHorizontal: -sizes.screenMargin },
+  trackRow: { gap: 14, paddingHorizontal: sizes.screenMargin, paddingTop: 6, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,95 @@
+import VideoOff from 'lucide-react-native/icons/video-off';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppSelector } from '../../features/hooks';
+import type { RootState } from '../../features/rootReducer';
+import { selectLiveStatus } from '../../features/session/selectors';
+import { selectSession, type Session } from '../../features/session/sessionSlice';
+import { formatClock } from '../../ui/format';
+import { Glow } from '../../ui/Glow';
+import { Icon } from '../../ui/Icon';
+import { ProgressRing } from '../../ui/ProgressRing';
+import { Text } from '../../ui/Text';
+import { colors, spacing } from '../../ui/tokens';
+import { useElapsedSeconds } from '../shared/useElapsedSeconds';
+import { LIVE_STATUS_APPEARANCES } from './liveStatusAppearance';
+
+const MAX_RING_SIZE = 208;
+const LARGE_RING_SIZE = 190;
+
+function selectCoverTitle(state: RootState): string {
+  const status = selectLiveStatus(state);
+  if (status === 'reconnecting') return 'Connection lost';
+  return status === 'resumingVideo' ? 'Resuming video' : LIVE_STATUS_APPEARANCES[status].label;
+}
+
+/** An opaque cover with the reason why there is no picture. It also fits picture-in-picture. */
+export function VideoCover({ hasDetail }: { hasDetail?: boolean }) {
+  const status = useAppSelector(selectLiveStatus);
+  const title = useAppSelector(selectCoverTitle);
+  const { icon, color } = LIVE_STATUS_APPEARANCES[status];
+  return (
+    <View style={[styles.cover, color === 'statusFault' && styles.faultCover]}>
+      <Glow size={300} color={color} opacity={0.14} />
+      <Icon icon={icon} color={color} size={32} />
+      <Text variant="section" isCentered maxScale={1.2}>
+        {title}
+      </Text>
+      {hasDetail && status === 'noVideo' && (
+        <Text color="textSecondary" maxScale={1.2}>
+          Sound is still live.
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function ReconnectCountdown({ outage }: { outage: NonNullable<Session['outage']> }) {
+  const [size, setSize] = useState(MAX_RING_SIZE);
+  const remainingSec = Math.max(0, -useElapsedSeconds(outage.deadlineMs));
+  const isLarge = size >= LARGE_RING_SIZE;
+
+  return (
+    <View
+      onLayout={({ nativeEvent: { layout } }) =>
+        setSize(Math.min(MAX_RING_SIZE, layout.height - spacing.md, layout.width - spacing.md))
+      }
+      style={[styles.cover, styles.faultCover]}
+    >
+      <Glow size={size * 2} color="statusFault" opacity={0.2} />
+      <ProgressRing
+        progress={(remainingSec * 1000) / (outage.deadlineMs - outage.lastMessageAtMs)}
+        size={size}
+        strokeWidth={isLarge ? 8 : 5}
+        color="statusFault"
+      >
+        {isLarge && <Icon icon={VideoOff} color="statusFault" size={26} />}
+        <Text role="timer" variant={isLarge ? 'countdown' : 'button'} isTabular>
+          {formatClock(remainingSec)}
+        </Text>
+        <Text color="textSecondary" maxScale={1}>
+          to reconnect
+        </Text>
+      </ProgressRing>
+    </View>
+  );
+}
+
+/** The cover inside the app, which counts down during an outage. */
+export function DetailedVideoCover() {
+  const outage = useAppSelector((state) => selectSession(state).outage);
+  return outage === null ? <VideoCover hasDetail /> : <ReconnectCountdown outage={outage} />;
+}
+
+const styles = StyleSheet.create({
+  cover: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+    overflow: 'hidden',
+    backgroundColor: colors.background,
+  },
+  faultCover: { backgroundColor: colors.faultBackground },
+});

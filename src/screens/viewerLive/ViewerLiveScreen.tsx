@@ -1,0 +1,142 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAppSelector } from '../../features/hooks';
+import { selectDevice } from '../../features/session/deviceSlice';
+import { selectViewer } from '../../features/session/viewerSlice';
+import { useServices } from '../../services/ServicesContext';
+import { layoutStyles, useScreenPadding } from '../../ui/layout';
+import { Pill } from '../../ui/Pill';
+import { colors, sizes, spacing } from '../../ui/tokens';
+import { useIsLargeText } from '../../ui/typography';
+import { DimView } from './DimView';
+import { LandscapeOverlay } from './LandscapeOverlay';
+import { LiveAlerts } from './LiveAlerts';
+import { LivePanel } from './LivePanel';
+import { LiveVideo } from './LiveVideo';
+import { PictureInPictureBadge } from './PictureInPictureBadge';
+import { getPortraitLayout } from './portraitLayout';
+import { PortraitVideoOverlay } from './PortraitVideoOverlay';
+import { StatusPill } from './StatusPill';
+import { useAutoHide } from './useAutoHide';
+import { useLiveView } from './useLiveView';
+
+const DEFAULT_ASPECT_RATIO = 4 / 3;
+
+type LayoutName = 'pictureInPicture' | 'dim' | 'landscape' | 'fullScreen' | 'portrait';
+
+function useLayoutName({ isDimmed, isFullScreen }: { isDimmed: boolean; isFullScreen: boolean }): LayoutName {
+  const { width, height } = useSafeAreaFrame();
+  if (useAppSelector((state) => selectDevice(state).pictureInPicture === 'appWindow'))
+    return 'pictureInPicture';
+  if (isDimmed) return 'dim';
+  if (width > height) return 'landscape';
+  return isFullScreen ? 'fullScreen' : 'portrait';
+}
+
+function useRotation(): void {
+  const { display } = useServices();
+  useEffect(() => {
+    display.setRotationAllowed(true);
+    return () => display.setRotationAllowed(false);
+  }, [display]);
+}
+
+/** Every layout is the same tree, so `LiveVideo` never remounts: iOS ties picture-in-picture to that view. */
+export function ViewerLiveScreen() {
+  const screen = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const padding = useScreenPadding();
+  const isLargeText = useIsLargeText();
+  const isTalkPressed = useAppSelector((state) => selectViewer(state).isTalkPressed);
+  const [aspectRatio, setAspectRatio] = useState(DEFAULT_ASPECT_RATIO);
+  const view = useLiveView();
+  const { fault, sheet, setSheet, setIsFullScreen } = view;
+  const layout = useLayoutName(view);
+  const needsPanel = fault !== null || sheet !== null;
+  const hasSidePanel = layout === 'landscape' && needsPanel;
+  const isUpright = layout === 'portrait' || layout === 'fullScreen';
+  const portrait = getPortraitLayout({
+    screen,
+    padding,
+    aspectRatio,
+    isPanelExpanded: needsPanel || isLargeText,
+  });
+  const { areControlsVisible, showControls } = useAutoHide(
+    layout === 'landscape' && !needsPanel && !isTalkPressed,
+  );
+  useRotation();
+
+  return (
+    <View style={[styles.screen, fault !== null && styles.faultScreen]}>
+      {isUpright && (
+        <View style={[styles.header, { paddingTop: padding.top }]}>
+          <StatusPill />
+          <Pill label="End" color="text" onPress={() => setSheet('end')} />
+        </View>
+      )}
+      <View aria-hidden={layout === 'dim'} style={[layoutStyles.fill, hasSidePanel && styles.sideBySide]}>
+        <View
+          style={[
+            layout === 'portrait' ? { height: portrait.videoHeight } : layoutStyles.fill,
+            layout === 'fullScreen' && { marginBottom: insets.bottom },
+          ]}
+        >
+          <LiveVideo
+            aspectRatio={aspectRatio}
+            isMiniature={layout === 'pictureInPicture'}
+            onAspectRatioChange={setAspectRatio}
+            onTap={isUpright ? () => setIsFullScreen(layout === 'portrait' && !needsPanel) : showControls}
+          />
+          {isUpright && fault === null && (
+            <PortraitVideoOverlay
+              isPillarboxed={layout === 'portrait' && portrait.isPillarboxed}
+              onExitFullScreen={layout === 'fullScreen' ? () => setIsFullScreen(false) : undefined}
+            />
+          )}
+          {layout === 'landscape' && (
+            <LandscapeOverlay
+              areControlsVisible={areControlsVisible}
+              hasSidePanel={hasSidePanel}
+              onInteraction={showControls}
+              onOpenSheet={setSheet}
+            />
+          )}
+          {layout === 'pictureInPicture' && <PictureInPictureBadge />}
+        </View>
+        {(layout === 'portrait' || hasSidePanel) && (
+          <LivePanel
+            fault={fault}
+            sheet={sheet}
+            controls={hasSidePanel ? 'none' : portrait.isPanelCompact ? 'compact' : 'regular'}
+            style={hasSidePanel && [styles.sidePanel, { paddingTop: insets.top, paddingRight: insets.right }]}
+            onSheetChange={setSheet}
+          />
+        )}
+        {(layout === 'fullScreen' || layout === 'landscape') && !needsPanel && (
+          <LiveAlerts
+            isCompact
+            style={[layoutStyles.column, styles.alerts, { paddingBottom: padding.bottom }]}
+          />
+        )}
+      </View>
+      {layout === 'dim' && <DimView />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+  faultScreen: { backgroundColor: colors.faultBackground },
+  header: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacing.xxs,
+    paddingHorizontal: sizes.screenMargin,
+    paddingBottom: spacing.sm,
+  },
+  sideBySide: { flexDirection: 'row' },
+  sidePanel: { flex: 1.1, maxWidth: 460 },
+  alerts: { paddingTop: spacing.xs },
+});

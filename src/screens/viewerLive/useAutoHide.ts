@@ -1,0 +1,39 @@
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { useServices } from '../../services/ServicesContext';
+
+const HIDE_DELAY_MS = 5_000;
+
+function useIsScreenReaderEnabled(): boolean {
+  const [isEnabled, setIsEnabled] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isScreenReaderEnabled().then(setIsEnabled);
+    const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', setIsEnabled);
+    return () => subscription?.remove();
+  }, []);
+  return isEnabled;
+}
+
+/**
+ * Hides controls `HIDE_DELAY_MS` after the last `showControls` call. They stay visible while `canHide`
+ * is false and while a screen reader runs.
+ */
+export function useAutoHide(canHide: boolean): { areControlsVisible: boolean; showControls(): void } {
+  const { clock } = useServices();
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
+  const [interactionCount, setInteractionCount] = useState(0);
+  const [isHidden, setIsHidden] = useState(false);
+  const isEnabled = canHide && !isScreenReaderEnabled;
+
+  useEffect(() => {
+    if (!isEnabled) return;
+    const cancelTimer = clock.setTimeout(() => setIsHidden(true), HIDE_DELAY_MS);
+    return () => {
+      cancelTimer();
+      setIsHidden(false);
+    };
+  }, [clock, isEnabled, interactionCount]);
+
+  return { areControlsVisible: !isHidden, showControls: () => setInteractionCount((count) => count + 1) };
+}
