@@ -1,6 +1,6 @@
 import type { Clock } from '../../services/clock';
 import type { AppThunk } from '../store';
-import { trialClockRead, trialStarted } from './entitlementSlice';
+import { selectCanMonitor, trialClockRead, trialStarted } from './entitlementSlice';
 
 function readClock(clock: Clock) {
   return { wallTimeMs: clock.getWallTimeMs(), monotonicMs: clock.getMonotonicMs() };
@@ -14,4 +14,12 @@ export function startTrial(): AppThunk {
 /** Brings the remaining trial time up to date with the clock. */
 export function refreshTrial(): AppThunk {
   return (dispatch, _getState, { services }) => void dispatch(trialClockRead(readClock(services.clock)));
+}
+
+/** Returns whether a new session may be set up now. A session that is already open never asks. */
+export function checkCanMonitor(): AppThunk<boolean> {
+  return (dispatch, getState) => {
+    dispatch(refreshTrial());
+    return selectCanMonitor(getState());
+  };
 }

@@ -1,0 +1,163 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { StyleSheet, View } from 'react-native';
+
+import { selectIsUnlocked, selectStoreOperation } from '../../features/entitlement/entitlementSlice';
+import { restorePurchase } from '../../features/entitlement/purchaseCommands';
+import { useAppDispatch, useAppSelector } from '../../features/hooks';
+import {
+  selectHasSettingsSaveFailed,
+  selectSettings,
+  type Settings,
+  settingsChanged,
+} from '../../features/settings/settingsSlice';
+import { saveSettings } from '../../features/settings/startSettings';
+import type { Sensitivity } from '../../protocol/moment';
+import { Button } from '../../ui/Button';
+import { Header } from '../../ui/Header';
+import { Icon } from '../../ui/Icon';
+import { IconButton } from '../../ui/IconButton';
+import { layoutStyles } from '../../ui/layout';
+import { DividedList, ListRow } from '../../ui/ListRow';
+import { NightSkyHeader } from '../../ui/NightSkyHeader';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { SegmentedControl, type SegmentOption } from '../../ui/SegmentedControl';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/tokens';
+import { useIsLargeText } from '../../ui/typography';
+import { useAppNavigation } from '../navigation';
+import { StoreNotice } from '../paywall/StoreNotice';
+import { useStoreOutcome } from '../paywall/useStoreOutcome';
+
+const SENSITIVITY_OPTIONS: SegmentOption<Sensitivity>[] = [
+  { value: 'low', label: 'Low' },
+  { value: 'medium', label: 'Medium' },
+  { value: 'high', label: 'High' },
+];
+
+function MonitoringSettings() {
+  const dispatch = useAppDispatch();
+  const settings = useAppSelector(selectSettings);
+  const changeSettings = (changes: Partial<Settings>) => dispatch(settingsChanged(changes));
+
+  return (
+    <DividedList>
+      <SwitchRow
+        title="Audio while locked"
+        subtitle="When off, alerts still arrive."
+        isOn={settings.lockedAudio}
+        onChange={(lockedAudio) => changeSettings({ lockedAudio })}
+      />
+      <SwitchRow
+        title="Alert sound"
+        subtitle="Connection alarms always sound."
+        isOn={settings.alertSound}
+        onChange={(alertSound) => changeSettings({ alertSound })}
+      />
+      <SwitchRow
+        title="Detect pets"
+        subtitle="The default for each new session."
+        isOn={settings.petsDefault}
+        onChange={(petsDefault) => changeSettings({ petsDefault })}
+      />
+      <View>
+        <ListRow title="Detection sensitivity" subtitle="Higher notices smaller movements." />
+        <SegmentedControl
+          label="Detection sensitivity"
+          options={SENSITIVITY_OPTIONS}
+          value={settings.sensitivity}
+          onChange={(sensitivity) => changeSettings({ sensitivity })}
+        />
+      </View>
+    </DividedList>
+  );
+}
+
+function PrivacyStatement() {
+  return (
+    <View style={styles.privacy}>
+      <View style={layoutStyles.row}>
+        <Icon icon={LockKeyhole} color="accent" />
+        <Text role="heading" variant="section">
+          Your privacy
+        </Text>
+      </View>
+      <Text color="textSecondary">
+        Video and audio go straight between your phones, encrypted. No account, no server, no analytics.
+        Moments are text, never images.
+      </Text>
+      <Text color="textSecondary">
+        Not a security camera or a medical device. Not for overnight or unattended use.
+      </Text>
+    </View>
+  );
+}
+
+function SettingsFooter() {
+  const dispatch = useAppDispatch();
+  const hasSaveFailed = useAppSelector(selectHasSettingsSaveFailed);
+  const operation = useAppSelector(selectStoreOperation);
+  const outcome = useStoreOutcome();
+  const isLargeText = useIsLargeText();
+
+  return (
+    <>
+      {hasSaveFailed && (
+        <Notice
+          tone="fault"
+          title="Not saved."
+          message={isLargeText ? undefined : 'Your change lasts until the app closes. Free up some space.'}
+          trailing={
+            <IconButton label="Save again" icon={RotateCcw} onPress={() => dispatch(saveSettings())} />
+          }
+        />
+      )}
+      {outcome !== null && <StoreNotice outcome={outcome} />}
+      <Button
+        label="Restore purchase"
+        variant="secondary"
+        icon={isLargeText ? undefined : RotateCcw}
+        isBusy={operation !== null}
+        onPress={() => void dispatch(restorePurchase())}
+      />
+    </>
+  );
+}
+
+export function SettingsScreen() {
+  const navigation = useAppNavigation();
+  const isUnlocked = useAppSelector(selectIsUnlocked);
+  const chevron = <Icon icon={ChevronRight} />;
+
+  return (
+    <Screen
+      header={<Header onBack={navigation.goBack} />}
+      hero={<NightSkyHeader title="Settings" />}
+      contentStyle={styles.content}
+      footer={<SettingsFooter />}
+    >
+      <MonitoringSettings />
+      <PrivacyStatement />
+      <DividedList>
+        {isUnlocked ? (
+          <ListRow title="Full app" value="Unlocked" valueColor="accent" />
+        ) : (
+          <ListRow
+            title="Unlock the full app"
+            trailing={chevron}
+            onPress={() => navigation.navigate('Paywall')}
+          />
+        )}
+        <ListRow title="Licenses" trailing={chevron} onPress={() => navigation.navigate('Licenses')} />
+      </DividedList>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
+  privacy: { gap: spacing.xs, marginTop: spacing.xs },
+});
