@@ -120,7 +120,7 @@ export interface WebRtcService {
   releaseStream(stream: MediaStream): void;
   createMediaStream(tracks: MediaTrack[]): MediaStream;
   createPeerConnection(configuration: PeerConnectionConfiguration): PeerConnection;
-  /** `RTCRtpReceiver.getCapabilities(kind).codecs`. */
+  /** The codecs that a sending transceiver's `setCodecPreferences` accepts. */
   getCodecs(kind: MediaKind): RtpCodec[];
   /** Resolves once every frame of `sender` is sealed with AES-256-GCM. */
   attachEncryptor(sender: RtpSender, options: FrameCryptorOptions): Promise<FrameCryptor>;
