@@ -49,6 +49,12 @@ function setIntent(state: SoundsState, intent: PlaybackIntent) {
   state.intent = intent;
 }
 
+/** A fade-out is never resumed: the sound was about to end. */
+function suspendPlayback(state: SoundsState, intent: 'paused' | 'interrupted') {
+  if (state.intent === 'playing') setIntent(state, intent);
+  else if (state.intent === 'fadingOut') setIntent(state, 'stopped');
+}
+
 function startTimer(state: SoundsState, nowMs: number) {
   state.timerEndsAtMs = state.timerMinutes === null ? null : nowMs + state.timerMinutes * 60_000;
 }
@@ -70,7 +76,7 @@ export const soundsSlice = createSlice({
     pauseRequested(state) {
       // iOS resumes a merely paused player when the interruption ends.
       if (state.intent === 'interrupted') setIntent(state, 'stopped');
-      else if (state.intent !== 'stopped') setIntent(state, 'paused');
+      else suspendPlayback(state, 'paused');
     },
     fadeOutRequested(state, { payload }: PayloadAction<{ durationMs: number }>) {
       if (state.intent === 'playing' || state.intent === 'fadingOut') {
@@ -84,17 +90,16 @@ export const soundsSlice = createSlice({
       setIntent(state, 'stopped');
     },
     interruptionChanged(state, { payload: isInterrupted }: PayloadAction<boolean>) {
-      if (isInterrupted && state.intent === 'playing') setIntent(state, 'interrupted');
-      else if (isInterrupted && state.intent === 'fadingOut') setIntent(state, 'stopped');
-      else if (!isInterrupted && state.intent === 'interrupted') setIntent(state, 'playing');
+      if (isInterrupted) suspendPlayback(state, 'interrupted');
+      else if (state.intent === 'interrupted') setIntent(state, 'playing');
     },
     playerStatusChanged(state, { payload: status }: PayloadAction<SoundPlayerStatus>) {
       state.isPlaying = status === 'playing';
       if (status === 'failed') {
         state.hasFailed = true;
         setIntent(state, 'stopped');
-      } else if (status === 'paused' && (state.intent === 'playing' || state.intent === 'fadingOut')) {
-        setIntent(state, 'paused');
+      } else if (status === 'paused') {
+        suspendPlayback(state, 'paused');
       }
     },
     volumeChanged(state, { payload: volume }: PayloadAction<number>) {

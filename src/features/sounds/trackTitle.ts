@@ -1,6 +1,7 @@
 /** In code points. Twenty titles of this length fit in one control message. */
 export const MAX_TITLE_LENGTH = 200;
 const DEFAULT_TITLE = 'My sound';
+const AUDIO_EXTENSION_PATTERN = /\.(aac|aiff?|amr|caf|flac|m4[abr]|mp[34]|og[ag]|opus|wav)$/i;
 
 /** Returns one line of at most `MAX_TITLE_LENGTH` code points, which is empty if `text` is blank. */
 export function normalizeTitle(text: string): string {
@@ -10,8 +11,7 @@ export function normalizeTitle(text: string): string {
 
 /** Derives a title that is not in `existingTitles` from `fileName`, by appending a number if necessary. */
 export function createUniqueTitle(fileName: string, existingTitles: string[]): string {
-  const baseTitle =
-    normalizeTitle(fileName.replace(/\.[a-z0-9][a-z][a-z0-9]{1,2}$|\.m4[abr]$/i, '')) || DEFAULT_TITLE;
+  const baseTitle = normalizeTitle(fileName.replace(AUDIO_EXTENSION_PATTERN, '')) || DEFAULT_TITLE;
   let title = baseTitle;
   for (let copyNumber = 2; existingTitles.includes(title); copyNumber++) {
     const suffix = ` (${copyNumber})`;

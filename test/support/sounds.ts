@@ -1,0 +1,23 @@
+import type { FakePickedFile, FakeSoundFiles } from '../../dev/fakes/soundFiles';
+import { unlockGranted } from '../../src/features/entitlement/entitlementSlice';
+import { importSound, type ImportResult } from '../../src/features/sounds/importCommands';
+import type { AppDispatch } from '../../src/features/store';
+import { createTestNetwork } from './devices';
+import { launchApp } from './sessions';
+
+/** One app without screens, with the full unlock. */
+export function launchUnlockedApp() {
+  const network = createTestNetwork();
+  const app = launchApp(network.addDevice());
+  app.dispatch(unlockGranted());
+  return { ...app, advanceTime: network.clock.advanceTime };
+}
+
+/** Imports `file` as if the user had picked it. */
+export function importFile(
+  { dispatch, services }: { dispatch: AppDispatch; services: { soundFiles: FakeSoundFiles } },
+  file: FakePickedFile,
+): Promise<ImportResult> {
+  services.soundFiles.setNextPick(file);
+  return dispatch(importSound());
+}
