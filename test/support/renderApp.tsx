@@ -1,4 +1,5 @@
-import { act, fireEvent, render } from '@testing-library/react-native';
+import { act, fireEvent, render, within } from '@testing-library/react-native';
+import type { ComponentType } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -19,19 +20,39 @@ export const TEST_VIEWS: ViewComponents = {
   ScannerView: (props: ScannerViewProps) => <View testID="scanner" {...props} />,
 };
 
-const disposers = new Set<() => void>();
-afterEach(() => disposers.forEach((dispose) => dispose()));
+const runningApps = new Map<string, { App: ComponentType; dispose(): void }>();
+let renderResult: ReturnType<typeof render> | null = null;
+
+afterEach(() => {
+  runningApps.forEach(({ dispose }) => dispose());
+  runningApps.clear();
+  renderResult = null;
+});
+
+/** All apps share one tree, because `fireEvent` ignores every tree but the one that was rendered last. */
+function renderRunningApps() {
+  const tree = (
+    <SafeAreaProvider initialMetrics={PHONE_METRICS}>
+      {[...runningApps].map(([address, { App }]) => (
+        <View key={address} testID={address}>
+          <App />
+        </View>
+      ))}
+    </SafeAreaProvider>
+  );
+  if (renderResult === null) renderResult = render(tree);
+  else renderResult.rerender(tree);
+  return renderResult;
+}
 
 export type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
 
 /** Launches the production app on `device`. Query `screen` of the result: two apps can be mounted. */
 export async function renderApp(network: TestNetwork, device: TestDevice = network.addDevice()) {
   const app = createApp({ ...device.services, views: TEST_VIEWS });
-  const screen = render(
-    <SafeAreaProvider initialMetrics={PHONE_METRICS}>
-      <app.App />
-    </SafeAreaProvider>,
-  );
+  runningApps.set(device.address, app);
+  const root = renderRunningApps().getByTestId(device.address);
+  const screen = { ...within(root), root };
 
   /** Runs `callback`, then renders everything that follows without time passing. */
   async function runAction(callback: () => unknown): Promise<void> {
@@ -45,12 +66,11 @@ export async function renderApp(network: TestNetwork, device: TestDevice = netwo
 
   /** Stops the app as a kill does. The device and its storage remain. */
   function dispose(): void {
-    disposers.delete(dispose);
-    screen.unmount();
+    runningApps.delete(device.address);
+    renderRunningApps();
     app.dispose();
   }
 
-  disposers.add(dispose);
   await advanceTime(0);
 
   return {
