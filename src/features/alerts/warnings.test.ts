@@ -52,6 +52,9 @@ test('a hot Camera is announced and lowers its frame rate', async () => {
 
   expect(listNotificationTitles(session)).toEqual(['The Camera is getting hot']);
   expect(session.camera.services.webRtc.getVideoConstraints()?.frameRate).toBe(8);
+  const [, videoTransceiver] =
+    session.camera.services.webRtc.getOpenConnections()[0]?.getTransceivers() ?? [];
+  expect(videoTransceiver?.encoding.maxFramerate).toBe(8);
 });
 
 test('a low Viewer battery is announced', async () => {

@@ -22,9 +22,10 @@ export interface CameraDetection {
   resendMoments(lastMomentSeq: number): void;
 }
 
-/** Changes whenever the Camera's own screen or viewpoint changes the picture. */
+/** Changes with the Camera's own screen, and when a new facing mode or frame rate restarts the capture. */
 function selectSceneKey({ camera, session }: RootState): string {
-  return `${camera.status.facingMode} ${camera.status.playback.visual} ${session.state}`;
+  const { facingMode, thermal, playback } = camera.status;
+  return `${facingMode} ${thermal} ${playback.visual} ${session.state}`;
 }
 
 /** Runs detection and delivers its Moments, also across outages. */

@@ -1,3 +1,4 @@
+import { FRAME_RATE_BY_THERMAL_STATE } from '../../../media/capture';
 import { createSendingPeer } from '../../../media/sendingPeer';
 import type { ChannelHandlers, ControlChannel } from '../../../protocol/controlChannel';
 import type {
@@ -14,6 +15,7 @@ import type { CleanupScope } from '../../cleanupScope';
 import { selectIsUnlocked } from '../../entitlement/entitlementSlice';
 import type { RootState } from '../../rootReducer';
 import { selectImportedTracks } from '../../sounds/soundsSlice';
+import { observeState } from '../../store';
 import { convertToWireReason, createLink } from '../link';
 import type { SessionContext } from '../sessionContext';
 import {
@@ -81,6 +83,15 @@ export function createCameraSession(
     onError: () => selectIsStarted(store.getState()) || onPairingLost(),
   });
   scope.add(streamPeer.close);
+  // An Android camera may not support the lower capture rate, so the encoder is limited too.
+  scope.add(
+    observeState(
+      store,
+      ({ camera }) => camera.status.thermal,
+      (thermal) =>
+        streamPeer.configureEncoding('video', { maxFramerate: FRAME_RATE_BY_THERMAL_STATE[thermal] }),
+    ),
+  );
   const talk = createCameraTalk(context, scope, {
     credentials,
     link,
