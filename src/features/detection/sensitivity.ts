@@ -3,8 +3,8 @@ import type { Sensitivity } from '../../protocol/moment';
 export interface Thresholds {
   /** Fraction of pixels that must change. */
   motionFraction: number;
-  /** Confidence from which a sound window counts towards the span of a cry. */
-  cryConfidence: number;
+  /** Sum of the recent windows' cry confidences from which a sound is crying. */
+  cryEvidence: number;
   /** Margin over the ambient level from which a sound is loud. */
   loudSoundMarginDb: number;
   /** Confidence from which a person or a pet is in the frame. */
@@ -12,7 +12,7 @@ export interface Thresholds {
 }
 
 export const THRESHOLDS: Record<Sensitivity, Thresholds> = {
-  low: { motionFraction: 0.08, cryConfidence: 0.15, loudSoundMarginDb: 9, imageConfidence: 0.5 },
-  medium: { motionFraction: 0.04, cryConfidence: 0.05, loudSoundMarginDb: 6, imageConfidence: 0.4 },
-  high: { motionFraction: 0.02, cryConfidence: 0.02, loudSoundMarginDb: 4, imageConfidence: 0.35 },
+  low: { motionFraction: 0.08, cryEvidence: 1, loudSoundMarginDb: 8, imageConfidence: 0.5 },
+  medium: { motionFraction: 0.04, cryEvidence: 0.35, loudSoundMarginDb: 4, imageConfidence: 0.4 },
+  high: { motionFraction: 0.02, cryEvidence: 0.15, loudSoundMarginDb: 3, imageConfidence: 0.35 },
 };
