@@ -4,10 +4,10 @@ import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { silenceAlarm } from '../features/alerts/commands';
-import { selectAlarmingFault } from '../features/alerts/faults';
+import { selectAlarmingFault, selectFaults } from '../features/alerts/faults';
 import { useAppDispatch, useAppSelector } from '../features/hooks';
 import { closeSession } from '../features/session/commands';
-import { selectIsEndUnacknowledged, selectIsViewerStarted } from '../features/session/selectors';
+import { selectIsViewerStarted } from '../features/session/selectors';
 import { selectIsStarted } from '../features/session/sessionSlice';
 import { talkReleased } from '../features/session/viewerSlice';
 import { EndConfirmationSheet } from '../screens/shared/EndConfirmationSheet';
@@ -53,9 +53,9 @@ function useViewerWarning(): void {
 export function RenderErrorScreen({ onReload }: { onReload(): void }) {
   const dispatch = useAppDispatch();
   const isStarted = useAppSelector(selectIsStarted);
-  const isAlarming = useAppSelector(
-    (state) => Boolean(selectAlarmingFault(state)) || selectIsEndUnacknowledged(state),
-  );
+  const isAlarming = useAppSelector(selectAlarmingFault) !== null;
+  const [fault] = useAppSelector(selectFaults);
+  const sessionNotice = isStarted ? RUNNING_NOTICE : STOPPED_NOTICE;
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
   useViewerWarning();
 
@@ -94,7 +94,7 @@ export function RenderErrorScreen({ onReload }: { onReload(): void }) {
       <Text role="heading" variant="title">
         This screen stopped working
       </Text>
-      <Notice tone="fault" {...(isStarted ? RUNNING_NOTICE : STOPPED_NOTICE)} />
+      <Notice tone="fault" {...(fault ? { title: fault.title, message: fault.body } : sessionNotice)} />
     </Screen>
   );
 }

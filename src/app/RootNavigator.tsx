@@ -7,10 +7,8 @@ import { useCallback, useEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useAppSelector } from '../features/hooks';
-import type { RootState } from '../features/rootReducer';
 import { closeSession } from '../features/session/commands';
 import { selectIsEndUnacknowledged, selectSessionRoute } from '../features/session/selectors';
-import { selectIsStarted } from '../features/session/sessionSlice';
 import type { StoreApi } from '../features/store';
 import { CameraActiveScreen } from '../screens/cameraActive/CameraActiveScreen';
 import { CameraSetupScreen } from '../screens/cameraSetup/CameraSetupScreen';
@@ -37,13 +35,9 @@ const THEME = {
 const FADE_OPTIONS: NativeStackNavigationOptions = { animation: 'fade' };
 const STARTED_SESSION_OPTIONS: NativeStackNavigationOptions = { animation: 'fade', gestureEnabled: false };
 
-function selectIsLeavingBlocked(state: RootState): boolean {
-  return selectIsStarted(state) || selectIsEndUnacknowledged(state);
-}
-
 export function RootNavigator({ store }: { store: StoreApi }) {
   const navigation = useNavigationContainerRef<RootStackParamList>();
-  const isLeavingBlocked = useAppSelector(selectIsLeavingBlocked);
+  const isEndUnacknowledged = useAppSelector(selectIsEndUnacknowledged);
   const isMotionReduced = useReducedMotion();
   const [initialState] = useState(() => ({
     routes: getRequiredRouteNames(store.getState()).map((name) => ({ name })),
@@ -71,9 +65,9 @@ export function RootNavigator({ store }: { store: StoreApi }) {
         screenListeners={({ route }) => ({
           beforeRemove(event) {
             if (route.name !== selectSessionRoute(store.getState())) return;
-            // The user went back. The route follows the state, and `closeSession` may refuse.
-            if (selectIsLeavingBlocked(store.getState())) event.preventDefault();
-            else store.dispatch(closeSession());
+            // The user went back. The route leaves only if `closeSession` changes the state.
+            event.preventDefault();
+            store.dispatch(closeSession());
           },
         })}
       >
@@ -91,7 +85,7 @@ export function RootNavigator({ store }: { store: StoreApi }) {
         <Stack.Screen
           name="Summary"
           component={SummaryScreen}
-          options={{ ...FADE_OPTIONS, gestureEnabled: !isLeavingBlocked }}
+          options={{ ...FADE_OPTIONS, gestureEnabled: !isEndUnacknowledged }}
         />
       </Stack.Navigator>
     </NavigationContainer>

@@ -5,10 +5,15 @@ import { Gradient } from './Gradient';
 import { Illustration } from './Illustration';
 import { useIsLargeText } from './typography';
 
-const ASPECT_RATIOS = { welcome: 390 / 470, permission: 390 / 380, disconnected: 390 / 340 } as const;
+/** `focusY` is the fraction of the artwork's height that a crop keeps at its center, where it can. */
+const ARTWORK = {
+  welcome: { aspectRatio: 390 / 470, focusY: 0.64 },
+  permission: { aspectRatio: 390 / 380, focusY: 0.5 },
+  disconnected: { aspectRatio: 390 / 340, focusY: 0.5 },
+} as const;
 
 interface HeroIllustrationProps {
-  name: keyof typeof ASPECT_RATIOS;
+  name: keyof typeof ARTWORK;
   /** The height that the content below needs. The artwork is cropped to leave it. */
   reservedHeight: number;
 }
@@ -18,13 +23,19 @@ export function HeroIllustration({ name, reservedHeight }: HeroIllustrationProps
   const frame = useSafeAreaFrame();
   const minHeight = frame.height * 0.26;
   const availableHeight = useIsLargeText() ? minHeight : Math.max(minHeight, frame.height - reservedHeight);
+  const artworkHeight = frame.width / ARTWORK[name].aspectRatio;
+  const height = Math.min(artworkHeight, availableHeight);
+  const cropTop = Math.min(
+    Math.max(0, ARTWORK[name].focusY * artworkHeight - height / 2),
+    artworkHeight - height,
+  );
 
   return (
-    <View style={{ height: Math.min(frame.width / ASPECT_RATIOS[name], availableHeight) }}>
-      <Illustration name={name} style={StyleSheet.absoluteFill} />
+    <View style={[styles.frame, { height }]}>
+      <Illustration name={name} style={{ height: artworkHeight, marginTop: -cropTop }} />
       <Gradient name="fadeIn" style={styles.fade} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ fade: { top: '82%', bottom: -1 } });
+const styles = StyleSheet.create({ frame: { overflow: 'hidden' }, fade: { top: '82%', bottom: -1 } });

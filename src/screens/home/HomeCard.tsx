@@ -22,9 +22,10 @@ interface HomeCardProps {
 
 export function HomeCard({ artwork, title, subtitle, isLocked = false, onPress }: HomeCardProps) {
   const scale = useContentWidth() / ARTWORK_WIDTH;
-  // Large text would cover the subject of the artwork, so it moves below it.
-  const isTextBelow = useIsLargeText();
+  // Large text would cover the subject of the artwork, so it moves above it.
+  const isTextSeparate = useIsLargeText();
   const isNarrow = scale < 0.9;
+  const isWide = scale > 1.25;
 
   return (
     <Touchable
@@ -34,17 +35,23 @@ export function HomeCard({ artwork, title, subtitle, isLocked = false, onPress }
       onPress={() => onPress()}
       style={styles.card}
     >
-      <Illustration name={artwork} style={{ height: ARTWORK_HEIGHTS[artwork] * scale }} />
-      <View style={[styles.text, isNarrow && styles.narrowText, !isTextBelow && styles.floatingText]}>
-        <Text variant={isNarrow ? 'section' : 'heading'} maxScale={isTextBelow ? undefined : 1.15}>
+      <View style={[styles.text, isNarrow && styles.narrowText, !isTextSeparate && styles.floatingText]}>
+        <Text
+          variant={isNarrow ? 'section' : isWide ? 'banner' : 'heading'}
+          maxScale={isTextSeparate ? undefined : 1.15}
+        >
           {title}
         </Text>
-        <Text variant={isNarrow ? 'caption' : 'body'} maxScale={isTextBelow ? undefined : 1.15}>
+        <Text
+          variant={isNarrow ? 'caption' : isWide ? 'lead' : 'body'}
+          maxScale={isTextSeparate ? undefined : 1.15}
+        >
           {subtitle}
         </Text>
       </View>
+      <Illustration name={artwork} style={{ height: ARTWORK_HEIGHTS[artwork] * scale }} />
       {isLocked && (
-        <View style={styles.lock}>
+        <View style={[styles.lock, isTextSeparate ? { bottom: spacing.sm } : { top: spacing.sm }]}>
           <Icon icon={Lock} color="text" size={18} />
         </View>
       )}
@@ -57,10 +64,9 @@ const styles = StyleSheet.create({
   card: { overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.surface },
   text: { gap: 2, padding: spacing.lg },
   narrowText: { gap: 0, padding: spacing.md },
-  floatingText: { position: 'absolute', top: 0, left: 0, right: 0 },
+  floatingText: { position: 'absolute', zIndex: 1, top: 0, left: 0, right: 0 },
   lock: {
     position: 'absolute',
-    top: spacing.sm,
     right: spacing.sm,
     padding: 10,
     borderRadius: radii.round,

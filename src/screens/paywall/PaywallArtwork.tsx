@@ -10,7 +10,8 @@ import { useIsLargeText } from '../../ui/typography';
 
 /** The fan's size at scale 1. */
 const FAN = { width: 390, height: 190 } as const;
-const MAX_SCALE = 1.7;
+const MIN_SCALE = 0.4;
+const MAX_SCALE = 1.8;
 
 /** From back to front. `x` is measured from the fan's center and `y` from its top. */
 const TILES = [
@@ -31,10 +32,17 @@ export function PaywallArtwork({ reservedHeight }: PaywallArtworkProps) {
   const frame = useSafeAreaFrame();
   const paddingTop = useScreenPadding().top + sizes.target + spacing.xs;
   const availableHeight = useIsLargeText() ? 0 : frame.height - paddingTop - reservedHeight;
-  const scale = Math.max(0.45, Math.min(frame.width / FAN.width, availableHeight / FAN.height, MAX_SCALE));
+  const scale = Math.max(
+    MIN_SCALE,
+    Math.min(frame.width / FAN.width, availableHeight / FAN.height, MAX_SCALE),
+  );
+  const spareHeight = Math.max(0, availableHeight - FAN.height * scale);
 
   return (
-    <View aria-hidden style={{ paddingTop }}>
+    <View
+      aria-hidden
+      style={{ paddingTop: paddingTop + spareHeight * 0.6, paddingBottom: spareHeight * 0.4 }}
+    >
       <Gradient name="screen" style={{ height: paddingTop + 2 * FAN.height * scale }} />
       <View style={{ height: FAN.height * scale }}>
         <Glow size={FAN.width * scale} opacity={0.3} />

@@ -25,7 +25,7 @@ import { StoreNotice } from './StoreNotice';
 import { useStoreOutcome } from './useStoreOutcome';
 
 /** The height of the text and of the footer with a notice. */
-const CONTENT_HEIGHT = 550;
+const CONTENT_HEIGHT = 530;
 /** The width of the longer title line in the `title` text variant. */
 const TITLE_WIDTH = 330;
 
@@ -86,4 +86,4 @@ export function PaywallScreen() {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.sm, paddingTop: spacing.xs } });
+const styles = StyleSheet.create({ content: { gap: spacing.xs, paddingTop: spacing.xxs } });

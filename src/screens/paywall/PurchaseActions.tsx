@@ -1,5 +1,6 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useEffect } from 'react';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import {
   selectIsPurchasePending,
@@ -12,7 +13,11 @@ import { buyUnlock, loadPrice, restorePurchase } from '../../features/entitlemen
 import { useAppDispatch, useAppSelector } from '../../features/hooks';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/typography';
 import { StoreNotice } from './StoreNotice';
+
+/** On a shorter screen the caption would cover the list of benefits. */
+const MIN_CAPTION_FRAME_HEIGHT = 640;
 
 function BuyButton() {
   const dispatch = useAppDispatch();
@@ -52,17 +57,18 @@ export function PurchaseActions({ outcome }: { outcome: StoreOutcome | null }) {
   const isPending = useAppSelector(selectIsPurchasePending);
   const operation = useAppSelector(selectStoreOperation);
   const shownOutcome = outcome ?? (isPending ? 'pending' : isPriceUnavailable ? 'unavailable' : null);
+  const isLargeText = useIsLargeText();
+  const hasSpaceForCaption = useSafeAreaFrame().height >= MIN_CAPTION_FRAME_HEIGHT && !isLargeText;
 
   useEffect(() => void dispatch(loadPrice()), [dispatch]);
 
   return (
     <>
-      {shownOutcome === null ? (
-        <Text color="textSecondary" isCentered maxScale={1.15}>
+      {shownOutcome !== null && <StoreNotice outcome={shownOutcome} />}
+      {shownOutcome === null && hasSpaceForCaption && (
+        <Text color="textSecondary" isCentered>
           One purchase. No subscription.
         </Text>
-      ) : (
-        <StoreNotice outcome={shownOutcome} />
       )}
       <BuyButton />
       <Button

@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { selectIsUnlocked, selectStoreOperation } from '../../features/entitlement/entitlementSlice';
 import { restorePurchase } from '../../features/entitlement/purchaseCommands';
@@ -14,7 +14,6 @@ import {
 } from '../../features/settings/settingsSlice';
 import { saveSettings } from '../../features/settings/startSettings';
 import type { Sensitivity } from '../../protocol/moment';
-import { Button } from '../../ui/Button';
 import { Header } from '../../ui/Header';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
@@ -26,7 +25,7 @@ import { Screen } from '../../ui/Screen';
 import { SegmentedControl, type SegmentOption } from '../../ui/SegmentedControl';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/tokens';
+import { colors, spacing } from '../../ui/tokens';
 import { useIsLargeText } from '../../ui/typography';
 import { useAppNavigation } from '../navigation';
 import { StoreNotice } from '../paywall/StoreNotice';
@@ -96,68 +95,76 @@ function PrivacyStatement() {
   );
 }
 
-function SettingsFooter() {
+function SaveFailureNotice() {
   const dispatch = useAppDispatch();
-  const hasSaveFailed = useAppSelector(selectHasSettingsSaveFailed);
-  const operation = useAppSelector(selectStoreOperation);
-  const outcome = useStoreOutcome();
-  const isLargeText = useIsLargeText();
+  return (
+    <Notice
+      tone="fault"
+      title="Not saved."
+      message={useIsLargeText() ? undefined : 'Your change lasts until the app closes. Free up some space.'}
+      trailing={<IconButton label="Save again" icon={RotateCcw} onPress={() => dispatch(saveSettings())} />}
+    />
+  );
+}
+
+function PurchaseAndLicenseRows() {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const isUnlocked = useAppSelector(selectIsUnlocked);
+  const isStoreBusy = useAppSelector(selectStoreOperation) !== null;
+  const chevron = <Icon icon={ChevronRight} />;
 
   return (
-    <>
-      {hasSaveFailed && (
-        <Notice
-          tone="fault"
-          title="Not saved."
-          message={isLargeText ? undefined : 'Your change lasts until the app closes. Free up some space.'}
-          trailing={
-            <IconButton label="Save again" icon={RotateCcw} onPress={() => dispatch(saveSettings())} />
-          }
+    <DividedList>
+      {isUnlocked ? (
+        <ListRow title="Full app" value="Unlocked" valueColor="accent" />
+      ) : (
+        <ListRow
+          title="Unlock the full app"
+          trailing={chevron}
+          onPress={() => navigation.navigate('Paywall')}
         />
       )}
-      {outcome !== null && <StoreNotice outcome={outcome} />}
-      <Button
-        label="Restore purchase"
-        variant="secondary"
-        icon={isLargeText ? undefined : RotateCcw}
-        isBusy={operation !== null}
+      <ListRow
+        title="Restore purchase"
+        subtitle={isStoreBusy ? 'Waiting for the store' : undefined}
+        trailing={
+          isStoreBusy ? <ActivityIndicator aria-hidden color={colors.accent} /> : <Icon icon={RotateCcw} />
+        }
         onPress={() => void dispatch(restorePurchase())}
       />
-    </>
+      <ListRow title="Licenses" trailing={chevron} onPress={() => navigation.navigate('Licenses')} />
+    </DividedList>
   );
 }
 
 export function SettingsScreen() {
   const navigation = useAppNavigation();
-  const isUnlocked = useAppSelector(selectIsUnlocked);
-  const chevron = <Icon icon={ChevronRight} />;
+  const hasSaveFailed = useAppSelector(selectHasSettingsSaveFailed);
+  const outcome = useStoreOutcome();
 
   return (
     <Screen
       header={<Header onBack={navigation.goBack} />}
       hero={<NightSkyHeader title="Settings" />}
       contentStyle={styles.content}
-      footer={<SettingsFooter />}
+      footer={
+        (hasSaveFailed || outcome !== null) && (
+          <>
+            {hasSaveFailed && <SaveFailureNotice />}
+            {outcome !== null && <StoreNotice outcome={outcome} />}
+          </>
+        )
+      }
     >
       <MonitoringSettings />
+      <PurchaseAndLicenseRows />
       <PrivacyStatement />
-      <DividedList>
-        {isUnlocked ? (
-          <ListRow title="Full app" value="Unlocked" valueColor="accent" />
-        ) : (
-          <ListRow
-            title="Unlock the full app"
-            trailing={chevron}
-            onPress={() => navigation.navigate('Paywall')}
-          />
-        )}
-        <ListRow title="Licenses" trailing={chevron} onPress={() => navigation.navigate('Licenses')} />
-      </DividedList>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg },
-  privacy: { gap: spacing.xs, marginTop: spacing.xs },
+  content: { gap: spacing.lg, paddingTop: spacing.xxs },
+  privacy: { gap: spacing.xs },
 });
