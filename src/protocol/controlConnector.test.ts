@@ -49,6 +49,24 @@ test('reports timeout and closes its socket when packets are dropped', async () 
   expect(viewerHost.getOpenSocketCount()).toBe(0);
 });
 
+test('connects when each round trip is just within the timeout', async () => {
+  const { clock, lan, startAttempt } = await createLinkNetwork();
+  function delayCameraPackets() {
+    lan.setDirectionBlocked(CAMERA_ADDRESS, VIEWER_ADDRESS, true);
+    clock.setTimeout(
+      () => lan.setDirectionBlocked(CAMERA_ADDRESS, VIEWER_ADDRESS, false),
+      ATTEMPT_TIMEOUT_MS - 1,
+    );
+  }
+  delayCameraPackets();
+  lan.subscribeToTraffic(({ from }) => from === VIEWER_ADDRESS && delayCameraPackets());
+
+  const attempt = startAttempt();
+  await clock.advanceTime(3 * ATTEMPT_TIMEOUT_MS);
+
+  expect(attempt.outcomes).toEqual(['connected']);
+});
+
 test('reports timeout when the server accepts and stays silent', async () => {
   expect((await runAttemptAgainst(() => {})).outcomes).toEqual(['timeout']);
 });

@@ -30,7 +30,7 @@ interface ConnectOptions {
   /** Read during the call only. */
   credentials: SessionCredentials;
   hello: ViewerMessage;
-  /** Covers the TCP connection, the handshake and the Camera's `hello`. */
+  /** Applies to each of the three round trips: the TCP connection, the handshake and `hello`. */
   timeoutMs: number;
   onConnected(channel: ControlChannel<ViewerMessage>, hello: CameraHello): ChannelHandlers<CameraMessage>;
   onFailure(reason: ConnectFailure): void;
@@ -47,8 +47,9 @@ export function connectToCamera(
   const handshake = createControlHandshake(crypto, credentials, 'initiator');
   let state: 'connecting' | 'authenticating' | 'settled' = 'connecting';
   let connection: ViewerConnection | undefined;
+  let cancelTimer: Unsubscribe | undefined;
 
-  const cancelTimer = clock.setTimeout(() => failAttempt('timeout'), timeoutMs);
+  restartTimer();
   const socket = tcp.createConnection({ host, port, connectTimeout: timeoutMs }, startHandshake);
   const frameSocket = createFrameSocket(clock, socket, {
     maxFrameLength: HANDSHAKE_MESSAGE_LENGTH,
@@ -56,9 +57,14 @@ export function connectToCamera(
     onClose: () => failAttempt(state === 'connecting' ? 'refused' : 'rejected'),
   });
 
+  function restartTimer() {
+    cancelTimer?.();
+    cancelTimer = clock.setTimeout(() => failAttempt('timeout'), timeoutMs);
+  }
+
   function settleAttempt() {
     state = 'settled';
-    cancelTimer();
+    cancelTimer?.();
     handshake.dispose();
   }
 
@@ -78,12 +84,14 @@ export function connectToCamera(
     // A native `connect` event can already be queued when the attempt is cancelled.
     if (state === 'settled') return;
     state = 'authenticating';
+    restartTimer();
     socket.setNoDelay(true);
     frameSocket.sendFrame(handshake.writeMessage());
   }
 
   function finishHandshake(message: Uint8Array) {
     if (handshake.readMessage(message) === null) return failAttempt('rejected');
+    restartTimer();
 
     const newConnection: ViewerConnection = createControlConnection({
       socket,
