@@ -91,6 +91,8 @@ export function startRecordingAttempt(
   return { outcomes, getConnection, cancelAttempt };
 }
 
+export type LinkNetwork = Awaited<ReturnType<typeof createLinkNetwork>>;
+
 /** A listening Camera, a Viewer and a third host on the in-memory LAN. */
 export async function createLinkNetwork(crypto: CryptoService = nodeCrypto) {
   const clock = createManualClock();
