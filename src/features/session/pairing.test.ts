@@ -62,6 +62,15 @@ describe('a valid code', () => {
     expect(session.viewer.select(selectSessionState)).toBe('paired');
   });
 
+  test('pairs after one failed handshake', async () => {
+    const session = await createWaitingSession();
+    session.viewer.host.corruptNextWrite();
+
+    await scanText(session, readPairingCode(session.camera));
+
+    expect(session.viewer.select(selectSessionState)).toBe('paired');
+  });
+
   test('causes one connection attempt when it is reported many times', async () => {
     const session = await createWaitingSession();
     const createConnection = jest.spyOn(session.viewer.services.tcp, 'createConnection');

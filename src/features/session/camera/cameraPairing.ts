@@ -131,9 +131,7 @@ export function startCameraPairing(
 
   /** iOS closes the listening socket of a suspended app, and of an interface that went down. */
   function reopenListener(): void {
-    const openListener = listener;
-    // After pairing a failure shows as an outage, and the next network change tries again.
-    openListener?.reopen().catch(() => openListener === listener && isWaiting() && failSetup());
+    void listener?.reopen();
   }
 
   localNetwork.setWifiBinding(true);

@@ -62,6 +62,7 @@ export function createViewerController(context: SessionContext): ViewerControlle
     // The phones' clocks may differ by hours, so `exp` only selects the wording of a failure.
     const isPastExpiry = payload.exp * 1_000 < clock.getWallTimeMs();
     let hasReachedCamera = false;
+    let previousFailure: ConnectFailure | null = null;
 
     const timerScope = createCleanupScope();
     sessionScope.add(timerScope.dispose);
@@ -75,8 +76,11 @@ export function createViewerController(context: SessionContext): ViewerControlle
 
     function handleConnectFailure(reason: ConnectFailure): void {
       if (hasReachedCamera) return;
-      // Renewal keeps the port and replaces the key, so a rejected handshake means an expired code.
-      if (reason === 'rejected') failPairing('expired');
+      // Renewal keeps the port and replaces the key, so an expired code is rejected every time.
+      // A single rejection can be a reset during the handshake.
+      const isExpired = reason === 'rejected' && previousFailure === 'rejected';
+      previousFailure = reason;
+      if (isExpired) failPairing('expired');
       else if (reason === 'alreadyPaired') failPairing('alreadyPaired');
     }
 
