@@ -21,7 +21,7 @@ export function Header({ title, backLabel = 'Back', backIcon = ChevronLeft, trai
       <IconButton label={backLabel} icon={backIcon} onPress={onBack} />
       <View style={styles.title}>
         {title !== undefined && (
-          <Text role="heading" variant="heading" numberOfLines={1}>
+          <Text role="heading" variant="heading" numberOfLines={1} maxScale={1.35}>
             {title}
           </Text>
         )}

@@ -35,7 +35,7 @@ export function NightSkyHeader({ title, children }: NightSkyHeaderProps) {
       <Gradient name="fadeIn" style={styles.fade} />
       <View style={layoutStyles.column}>
         {title !== undefined && (
-          <Text role="heading" variant="title" style={styles.title}>
+          <Text role="heading" variant="title" maxScale={1.1} style={styles.title}>
             {title}
           </Text>
         )}

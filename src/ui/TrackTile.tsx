@@ -10,6 +10,8 @@ import { colors, radii, spacing } from './tokens';
 import { Touchable } from './Touchable';
 
 const RING_OFFSET = 4;
+/** A title may reach halfway into the gap on each side of its tile. */
+const TITLE_OVERHANG = 6;
 
 interface TrackArtworkProps {
   trackId: string;
@@ -68,16 +70,17 @@ export function TrackTile({
           <Icon icon={isPlaying ? Volume2 : Lock} color={isPlaying ? 'onAccent' : 'text'} size={15} />
         </View>
       )}
-      <Text
-        variant="label"
-        color={isSelected ? 'accent' : idleColor}
-        isCentered
-        maxScale={1.3}
-        numberOfLines={titleLineCount}
-        style={styles.title}
-      >
-        {title}
-      </Text>
+      <View style={[styles.title, { minWidth: size + 2 * TITLE_OVERHANG }]}>
+        <Text
+          variant="label"
+          color={isSelected ? 'accent' : idleColor}
+          isCentered
+          maxScale={1.3}
+          numberOfLines={titleLineCount}
+        >
+          {title}
+        </Text>
+      </View>
     </Touchable>
   );
 }
@@ -108,5 +111,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.scrim,
   },
   playingBadge: { backgroundColor: colors.accent },
-  title: { marginHorizontal: -6 },
+  title: { marginHorizontal: -TITLE_OVERHANG },
 });

@@ -218,7 +218,7 @@ describe('imports', () => {
     await typeName(app, '  ');
     await app.tapButton('Save');
 
-    expect(app.screen.getByText('Enter a name for this sound.')).toBeOnTheScreen();
+    expect(app.screen.getByText('Enter a name.')).toBeOnTheScreen();
   });
 
   test('keeps a typed name when closing the sheet is not confirmed', async () => {

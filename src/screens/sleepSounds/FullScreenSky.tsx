@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useAppSelector } from '../../features/hooks';
 import { selectPlayback } from '../../features/sounds/soundsSlice';
@@ -31,6 +32,7 @@ function useKeepAwakeWhilePlaying() {
 /** The night sky over the whole screen. A tap on it hides or shows the controls. */
 export function FullScreenSky({ onClose }: { onClose(): void }) {
   const [hasControls, setHasControls] = useState(true);
+  const frame = useSafeAreaFrame();
   const padding = useScreenPadding();
   const fadeStyle = useEntranceStyle('fade');
   useBackButton(onClose);
@@ -44,7 +46,10 @@ export function FullScreenSky({ onClose }: { onClose(): void }) {
       onAccessibilityEscape={onClose}
       style={[styles.sky, fadeStyle]}
     >
-      <Illustration name="starry-sky" style={StyleSheet.absoluteFill} />
+      <Illustration
+        name={frame.width > frame.height ? 'night-sky' : 'starry-sky'}
+        style={StyleSheet.absoluteFill}
+      />
       <View style={styles.stars}>
         <StarrySky />
       </View>

@@ -10,17 +10,15 @@ import { selectImportedTracks } from '../../features/sounds/soundsSlice';
 import { formatDuration } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
-import { layoutStyles, useContentWidth } from '../../ui/layout';
+import { layoutStyles } from '../../ui/layout';
 import { DividedList } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { colors, radii, sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { TrackArtwork } from '../../ui/TrackTile';
 import { useIsLargeText } from '../../ui/typography';
+import { useIsNarrow } from './useIsNarrow';
 import { useTrackSelection } from './useTrackSelection';
-
-/** Below this width the artwork would leave too little room for a title. */
-const ARTWORK_MIN_WIDTH = 320;
 
 interface TrackActions {
   onRename(track: ImportedTrack): void;
@@ -32,8 +30,9 @@ function ImportedSoundRow({ track, onRename, onDelete }: { track: ImportedTrack 
   const isSelected = selection.selectedTrack.id === track.id;
   const isPlaying = isSelected && selection.isPlaying;
   const isLargeText = useIsLargeText();
-  const hasArtwork = useContentWidth() >= ARTWORK_MIN_WIDTH && !isLargeText;
-  const duration = track.durationSec === null ? null : formatDuration(Math.ceil(track.durationSec));
+  const hasArtwork = !useIsNarrow() && !isLargeText;
+  const duration =
+    track.durationSec === null ? null : formatDuration(Math.max(1, Math.round(track.durationSec)));
   const subtitle = isPlaying ? 'Playing' : duration;
 
   return (
@@ -76,8 +75,8 @@ function EmptyList() {
       </View>
       <Text variant="section">Bring a sound from home</Text>
       <Text color="textSecondary">
-        Tap Import to add a favorite lullaby or your own voice. MP3, M4A, WAV, AAC and FLAC files of up to 30
-        MB all work.
+        Import a favorite lullaby or your own voice. MP3, M4A, WAV, AAC and FLAC files of up to 30 MB all
+        work.
       </Text>
     </View>
   );

@@ -17,7 +17,7 @@ import {
 import { formatClock } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
-import { layoutStyles, useContentWidth, useScreenPadding } from '../../ui/layout';
+import { layoutStyles, useScreenPadding } from '../../ui/layout';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
@@ -25,11 +25,10 @@ import { useIsLargeText } from '../../ui/typography';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { VolumeSlider } from '../../ui/VolumeSlider';
 import { useElapsedSeconds } from '../shared/useElapsedSeconds';
+import { useIsNarrow } from './useIsNarrow';
 import { useTrackSelection } from './useTrackSelection';
 
 const PLAY_BUTTON_SIZE = 64;
-/** Below this width five 48 pt targets and the timer icon do not fit in one row. */
-const TIMER_ICON_MIN_WIDTH = 320;
 const FAILURE_MESSAGE = 'Couldn’t play. Try again.';
 
 function Countdown({ endsAtMs }: { endsAtMs: number }) {
@@ -50,7 +49,7 @@ function PlaybackStatus() {
   }
 
   return (
-    <Text color={hasFailed ? 'statusFault' : 'textSecondary'} isTabular maxScale={1.3}>
+    <Text color={hasFailed ? 'statusFault' : 'textSecondary'} isTabular maxScale={1.2}>
       {renderStatus()}
     </Text>
   );
@@ -59,7 +58,7 @@ function PlaybackStatus() {
 function TimerControl() {
   const dispatch = useAppDispatch();
   const timerMinutes = useAppSelector(selectTimerMinutes);
-  const isNarrow = useContentWidth() < TIMER_ICON_MIN_WIDTH;
+  const isNarrow = useIsNarrow();
   const isLargeText = useIsLargeText();
   const options = TIMER_OPTIONS_MINUTES.map((minutes) => ({
     value: minutes,

@@ -14,8 +14,8 @@ import { useTextVariant } from '../../ui/typography';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 
 const ERROR_MESSAGES = {
-  emptyTitle: 'Enter a name for this sound.',
-  storageFull: 'Couldn’t save the name. Free up some storage and try again.',
+  emptyTitle: 'Enter a name.',
+  storageFull: 'Not saved. Free up storage.',
 };
 
 export function RenameSheet({ track, onClose }: { track: ImportedTrack; onClose(): void }) {
@@ -52,7 +52,7 @@ export function RenameSheet({ track, onClose }: { track: ImportedTrack; onClose(
 
   return (
     <Sheet
-      title="Rename sound"
+      title="Rename"
       hasCloseButton
       onClose={requestClose}
       footer={<Button label="Save" onPress={saveTitle} />}
@@ -99,6 +99,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
     borderWidth: 1.5,
     borderColor: colors.accent,
+    outlineStyle: 'solid',
     outlineWidth: 0,
     color: colors.text,
     backgroundColor: colors.surfaceRaised,

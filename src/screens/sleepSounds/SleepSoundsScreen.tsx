@@ -1,24 +1,22 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { selectIsUnlocked } from '../../features/entitlement/entitlementSlice';
 import { useAppDispatch, useAppSelector } from '../../features/hooks';
 import type { ImportedTrack } from '../../features/sounds/catalog';
 import { deleteImportedTrack, importSound } from '../../features/sounds/importCommands';
-import { selectIsImporting } from '../../features/sounds/soundsSlice';
 import { useServices } from '../../services/ServicesContext';
 import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
 import { Gradient } from '../../ui/Gradient';
 import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
 import { NightSkyHeader } from '../../ui/NightSkyHeader';
-import { Pill } from '../../ui/Pill';
 import { Screen } from '../../ui/Screen';
-import { SegmentedControl } from '../../ui/SegmentedControl';
 import { colors, radii, sizes, spacing } from '../../ui/tokens';
 import { useAppNavigation } from '../navigation';
+import { CollectionBar, type Collection } from './CollectionBar';
 import { FullScreenSky } from './FullScreenSky';
 import { ImportedSoundList } from './ImportedSoundList';
 import { PlayerControls } from './PlayerControls';
@@ -27,10 +25,9 @@ import { RenameSheet } from './RenameSheet';
 import { TrackGrid } from './TrackGrid';
 import { useTrackSelection } from './useTrackSelection';
 
-const COLLECTION_OPTIONS = [
-  { value: 'bundled', label: 'Library' },
-  { value: 'imported', label: 'My sounds' },
-] as const;
+const TITLE = 'Sleep Sounds';
+/** On a shorter screen the artwork and the player would leave no room for the tracks. */
+const HERO_MIN_SCREEN_HEIGHT = 700;
 const MAX_QUOTED_TITLE_LENGTH = 60;
 
 type Overlay =
@@ -49,9 +46,11 @@ export function SleepSoundsScreen() {
   const navigation = useAppNavigation();
   const { display } = useServices();
   const isUnlocked = useAppSelector(selectIsUnlocked);
-  const isImporting = useAppSelector(selectIsImporting);
+  const hasHero = useSafeAreaFrame().height >= HERO_MIN_SCREEN_HEIGHT;
   const { selectedTrack } = useTrackSelection();
-  const [collection, setCollection] = useState('relativePath' in selectedTrack ? 'imported' : 'bundled');
+  const [collection, setCollection] = useState<Collection>(
+    'relativePath' in selectedTrack ? 'imported' : 'bundled',
+  );
   const [overlay, setOverlay] = useState<Overlay | null>(null);
   const closeOverlay = () => setOverlay(null);
 
@@ -95,16 +94,10 @@ export function SleepSoundsScreen() {
     }
   }
 
-  const importButton = isImporting ? (
-    <Pill label="Importing…" color="textSecondary" />
-  ) : (
-    <Pill label="Import" icon={Plus} onPress={() => void importFromPicker()} />
-  );
-
   return (
     <Screen
-      header={<Header onBack={() => navigation.goBack()} trailing={isUnlocked && importButton} />}
-      hero={<NightSkyHeader title="Sleep Sounds" />}
+      header={<Header title={hasHero ? undefined : TITLE} onBack={() => navigation.goBack()} />}
+      hero={hasHero && <NightSkyHeader title={TITLE} />}
       contentStyle={styles.content}
       overlay={overlay && renderOverlay(overlay)}
       bottomPanel={
@@ -123,11 +116,10 @@ export function SleepSoundsScreen() {
       }
     >
       {isUnlocked && (
-        <SegmentedControl
-          label="Sounds to show"
-          options={COLLECTION_OPTIONS}
-          value={collection}
-          onChange={setCollection}
+        <CollectionBar
+          collection={collection}
+          onCollectionChange={setCollection}
+          onImport={() => void importFromPicker()}
         />
       )}
       {isUnlocked && collection === 'imported' ? (

@@ -6,15 +6,22 @@ import { BUNDLED_TRACKS, isTrackLocked } from '../../features/sounds/catalog';
 import { useContentWidth } from '../../ui/layout';
 import { spacing } from '../../ui/tokens';
 import { TrackTile } from '../../ui/TrackTile';
+import { useIsLargeText } from '../../ui/typography';
 import { useTrackSelection } from './useTrackSelection';
 
-const FOUR_COLUMN_MIN_WIDTH = 460;
+/** The narrowest tile on which the longest title, "Underwater", stays on one line. */
+const MIN_TILE_SIZES = { regularText: 84, largeText: 106 };
+const TABLET_MIN_WIDTH = 460;
 
 export function TrackGrid() {
   const isUnlocked = useAppSelector(selectIsUnlocked);
   const { selectedTrack, isPlaying, toggleTrack } = useTrackSelection();
   const contentWidth = useContentWidth();
-  const columnCount = contentWidth >= FOUR_COLUMN_MIN_WIDTH ? 4 : 3;
+  const minTileSize = MIN_TILE_SIZES[useIsLargeText() ? 'largeText' : 'regularText'];
+  const columnCount = Math.min(
+    Math.floor((contentWidth + spacing.sm) / (minTileSize + spacing.sm)),
+    contentWidth >= TABLET_MIN_WIDTH ? 4 : 3,
+  );
   const tileSize = Math.floor((contentWidth - (columnCount - 1) * spacing.sm) / columnCount);
 
   return (

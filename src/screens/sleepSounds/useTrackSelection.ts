@@ -2,7 +2,7 @@ import { selectIsUnlocked } from '../../features/entitlement/entitlementSlice';
 import { useAppDispatch, useAppSelector } from '../../features/hooks';
 import { BUNDLED_TRACKS, isTrackLocked, type Track } from '../../features/sounds/catalog';
 import { pausePlayback, playTrack } from '../../features/sounds/playbackCommands';
-import { selectCurrentTrack, selectPlayback } from '../../features/sounds/soundsSlice';
+import { selectCurrentTrack, selectPlaybackIntent } from '../../features/sounds/soundsSlice';
 import { useAppNavigation } from '../navigation';
 
 interface TrackSelection {
@@ -18,7 +18,9 @@ export function useTrackSelection(): TrackSelection {
   const navigation = useAppNavigation();
   const isUnlocked = useAppSelector(selectIsUnlocked);
   const currentTrack = useAppSelector(selectCurrentTrack);
-  const isPlaying = useAppSelector((state) => selectPlayback(state).isPlaying);
+  // The intent follows the real player, but does not flicker while the next track loads.
+  const intent = useAppSelector(selectPlaybackIntent);
+  const isPlaying = intent === 'playing' || intent === 'fadingOut';
   // Soothe can leave behind a track that only the other device had unlocked.
   const selectedTrack =
     currentTrack && !isTrackLocked(currentTrack, isUnlocked) ? currentTrack : BUNDLED_TRACKS[0];
