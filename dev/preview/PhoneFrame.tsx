@@ -1,7 +1,23 @@
+import { useSyncExternalStore } from 'react';
+
+import type { Clock } from '../../src/services/clock';
+import type { Unsubscribe } from '../../src/services/observable';
 import { useObservableValue } from '../../src/services/ServicesContext';
 import type { Phone } from './phone';
 import type { PhoneName } from './preview';
 import { getSafeAreaInsets } from './safeArea';
+
+function subscribeToSeconds(listener: () => void): Unsubscribe {
+  const timer = setInterval(listener, 1_000);
+  return () => clearInterval(timer);
+}
+
+function TimeOfDay({ clock }: { clock: Clock }) {
+  const timeOfDay = useSyncExternalStore(subscribeToSeconds, () =>
+    new Date(clock.getWallTimeMs()).toLocaleTimeString([], { timeStyle: 'short' }),
+  );
+  return <span>{timeOfDay}</span>;
+}
 
 export function PhoneFrame({ name, phone }: { name: PhoneName; phone: Phone }) {
   const { background, pictureInPicture, localNetwork } = phone.services;
@@ -32,7 +48,7 @@ export function PhoneFrame({ name, phone }: { name: PhoneName; phone: Phone }) {
         )}
         {insets.top > 0 && (
           <div className="status-bar" style={{ height: insets.top }} aria-hidden>
-            <span>9:41</span>
+            <TimeOfDay clock={phone.services.clock} />
             <span>{hasWifi ? 'Wi-Fi' : 'No Wi-Fi'}</span>
           </div>
         )}

@@ -38,6 +38,7 @@ export function createPhone(environment: PhoneEnvironment, address: string, peer
   const camera = createSceneCamera(scene, picture);
   const microphone = createSceneMicrophone(scene);
   const soundFiles = createBrowserSoundFiles();
+  const dropsFramesWhileUnreachable = createObservableValue(true);
   const fakes = createDeviceFakes(clock);
   fakes.localNetwork.interfaces.setValue([createWifiInterface(address)]);
   fakes.captureTap.setAudioSource(microphone.audioSource);
@@ -49,7 +50,7 @@ export function createPhone(environment: PhoneEnvironment, address: string, peer
   }
 
   function isLinkUp(): boolean {
-    return lan.canReach(address, peerAddress);
+    return !dropsFramesWhileUnreachable.getValue() || lan.canReach(address, peerAddress);
   }
 
   const services = {
@@ -70,6 +71,8 @@ export function createPhone(environment: PhoneEnvironment, address: string, peer
   return {
     services,
     host,
+    /** A page cannot drop UDP packets. Set this to false when DevTools drops them instead. */
+    dropsFramesWhileUnreachable,
     size: createObservableValue({ width: 390, height: 844 }),
     textScale: createObservableValue(1),
     scannerInput: createObservableValue<ScannerInput>({ kind: 'otherPhone' }),

@@ -52,6 +52,18 @@ body {
   box-shadow: 0 0 0 1px #3a3f58;
 }
 
+@media (max-height: 900px) {
+  .phone {
+    zoom: 0.85;
+  }
+}
+
+@media (max-height: 770px) {
+  .phone {
+    zoom: 0.7;
+  }
+}
+
 .phone-screen {
   position: relative;
   background: #242b4a;

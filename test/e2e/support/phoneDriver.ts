@@ -26,6 +26,8 @@ export async function createPhoneDriver(page: Page, name: PhoneName) {
     handle,
     screen,
     getButton,
+    /** The visible element whose whole text is `text`. */
+    getText: (text: string) => screen.getByText(text, { exact: true }).filter({ visible: true }).first(),
     tapButton: (label: string | RegExp) => getButton(label).click(),
     /** Presses the button until `page.mouse.up()` is called. */
     async holdButton(label: string | RegExp): Promise<void> {

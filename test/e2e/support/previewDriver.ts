@@ -33,12 +33,12 @@ export async function openPreview(page: Page, url: string) {
   /** Goes from Ready to Viewer Live, and waits for fresh video. */
   async function startMonitoring(): Promise<void> {
     await viewer.tapButton('Start Monitoring');
-    await viewer.screen.getByText('Live', { exact: true }).waitFor();
+    await viewer.getText('Live').waitFor();
   }
 
   return {
     page,
-    /** `window.preview`: `handle.evaluate(({ scene }) => scene.isCrying.setValue(true))`. */
+    /** `window.preview`: `handle.evaluate(({ scene }) => scene.isPortrait.setValue(true))`. */
     handle,
     camera,
     viewer,
@@ -52,6 +52,8 @@ export async function openPreview(page: Page, url: string) {
       await pairPhones();
       await startMonitoring();
     },
+    setCrying: (isCrying: boolean) =>
+      handle.evaluate(({ scene }, value) => scene.isCrying.setValue(value), isCrying),
     advanceTime: (durationMs: number) =>
       handle.evaluate(({ clock }, value) => clock.advanceTime(value), durationMs),
   };
