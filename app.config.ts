@@ -33,6 +33,7 @@ const BLOCKED_ANDROID_PERMISSIONS = [
   'com.sec.android.provider.badge.permission.WRITE',
   'com.sonyericsson.home.permission.BROADCAST_BADGE',
   'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'com.vivo.notification.permission.BADGE_ICON',
   'me.everything.badger.permission.BADGE_COUNT_READ',
   'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
@@ -121,6 +122,7 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/icons/splash.png', imageWidth: 180, backgroundColor: BACKGROUND_COLOR },
     ],
+    'react-native-quick-crypto',
   ],
 };
 

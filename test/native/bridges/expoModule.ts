@@ -17,6 +17,6 @@ export function installExpoModule<Members extends object>(name: string, members:
     for (const listener of [...(listenersByEvent.get(eventName) ?? [])]) listener(event);
   }
 
-  globalThis.expo.modules[name] = { ...members, addListener };
+  globalThis.expo.modules[name] = { ...members, addListener, __expo_module_name__: name };
   return { ...members, emit };
 }
