@@ -29,7 +29,7 @@ const NOTIFICATION = {
 
 const RUNNING_NOTICE = {
   title: 'The session is still running.',
-  message: 'Sound and alerts continue, but there is no picture. Reload, or check on your baby.',
+  message: 'Alerts continue, but this phone shows no picture. Reload, or check on your baby.',
 };
 const STOPPED_NOTICE = { title: 'This phone is not monitoring.', message: 'Reload to continue.' };
 

@@ -36,6 +36,10 @@ function getLocation(app: RenderedApp) {
   };
 }
 
+function findTopNativeScreen({ screen }: RenderedApp) {
+  return screen.root.findAll((node) => String(node.type) === 'RNSScreen').at(-1)!;
+}
+
 const HOME = { sessionRoute: null, isHomeVisible: true };
 
 /** The Viewer's user has not yet acknowledged that the Camera ended the session. */
@@ -81,6 +85,15 @@ test('back on Ready closes the session', async () => {
   expect(getLocation(viewer)).toEqual(HOME);
 });
 
+test('a completed iOS back swipe on Camera Setup closes the session', async () => {
+  const app = await renderHome();
+  await app.tapButton('Set up Camera');
+
+  await app.runAction(() => findTopNativeScreen(app).props.onDismissed({ nativeEvent: { dismissCount: 1 } }));
+
+  expect(getLocation(app)).toEqual(HOME);
+});
+
 test('back does not leave a started session', async () => {
   const { viewer } = await renderLiveSession();
 
@@ -110,11 +123,7 @@ test.each([
   ['a started session', async () => (await renderLiveSession()).viewer],
   ['an unacknowledged end', renderUnacknowledgedEnd],
 ])('the iOS back swipe is disabled on %s', async (_description, renderViewer) => {
-  const { screen } = await renderViewer();
-
-  const nativeScreens = screen.root.findAll((node) => String(node.type) === 'RNSScreen');
-
-  expect(nativeScreens.at(-1)?.props.gestureEnabled).toBe(false);
+  expect(findTopNativeScreen(await renderViewer()).props.gestureEnabled).toBe(false);
 });
 
 test('a launch after a kill during a session opens the Summary above Home', async () => {

@@ -15,7 +15,7 @@ import { ErrorBoundary } from './ErrorBoundary';
 import { RootNavigator } from './RootNavigator';
 import { startEffects } from './startEffects';
 
-export interface AppInstance {
+interface AppInstance {
   App: ComponentType;
   store: AppStore;
   /** Stops every effect and releases an open session. */

@@ -28,7 +28,7 @@ export function synchronizeRoutes(
   state: RootState,
 ): void {
   if (!navigation.isReady()) return;
-  const { routes } = navigation.getRootState();
+  const routes = navigation.getRootState()?.routes ?? [];
   const requiredNames = getRequiredRouteNames(state);
   const allowsUserRoutes = selectSessionRoute(state) === null;
   const actualNames = routes

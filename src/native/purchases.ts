@@ -15,7 +15,7 @@ import {
 import type { Ownership, PurchaseResult, PurchaseService } from '../services/purchases';
 
 /** The id of the non-consumable product in App Store Connect and in the Play Console. */
-export const UNLOCK_PRODUCT_ID = 'unlock_full_app';
+const UNLOCK_PRODUCT_ID = 'unlock_full_app';
 
 /** Holds only the library's error code, because its messages can quote a purchase token. */
 class StoreError extends Error {

@@ -3,6 +3,7 @@ import { createTestNetwork } from '../../../test/support/devices';
 import { launchApp } from '../../../test/support/sessions';
 import type { PurchaseResult } from '../../services/purchases';
 import { closeSession, openViewerScan } from '../session/commands';
+import type { AppThunk } from '../store';
 import { purchaseRecord } from './entitlementRecords';
 import {
   selectIsPurchasePending,
@@ -33,7 +34,7 @@ function createBuyer(behavior: FakeStoreBehavior = 'success') {
     purchases,
     storage,
     clock: network.clock,
-    async runCommand(createCommand: typeof buyUnlock | typeof loadPrice) {
+    async runCommand(createCommand: () => AppThunk<unknown>) {
       void app.dispatch(createCommand());
       await network.clock.advanceTime(0);
     },

@@ -69,7 +69,7 @@ export function PaywallScreen() {
       }
     >
       <Text role="heading" variant={titleVariant}>
-        {isUnlocked ? 'Thank you.\nIt’s yours for every trip.' : 'Buy once.\nKeep it for every trip.'}
+        {isUnlocked ? 'Thank you.\nYours for every trip.' : 'Buy once.\nKeep it for every trip.'}
       </Text>
       <View>
         {BENEFITS.map(({ subtitle, ...benefit }) => (
@@ -86,4 +86,4 @@ export function PaywallScreen() {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.xs, paddingTop: spacing.xxs } });
+const styles = StyleSheet.create({ content: { gap: spacing.sm, paddingTop: spacing.xxs } });

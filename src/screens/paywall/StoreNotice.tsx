@@ -3,9 +3,10 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Info from 'lucide-react-native/icons/info';
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ComponentProps } from 'react';
+import { type ComponentProps, useContext, useEffect } from 'react';
 
 import type { StoreOutcome } from '../../features/entitlement/entitlementSlice';
+import { HapticsContext } from '../../ui/HapticsContext';
 import { Notice } from '../../ui/Notice';
 import { useIsLargeText } from '../../ui/typography';
 
@@ -29,6 +30,12 @@ const NOTICES: Record<StoreOutcome, ComponentProps<typeof Notice>> = {
 /** The result of a purchase or a restore, for a screen's fixed footer. */
 export function StoreNotice({ outcome }: { outcome: StoreOutcome }) {
   const { message, ...notice } = NOTICES[outcome];
+  const playHaptic = useContext(HapticsContext);
+
+  useEffect(() => {
+    if (outcome === 'purchased' || outcome === 'restored') playHaptic('success');
+  }, [outcome, playHaptic]);
+
   // Under large text the message would make the footer cover the screen.
   return <Notice {...notice} message={useIsLargeText() ? undefined : message} />;
 }
