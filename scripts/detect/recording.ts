@@ -10,6 +10,8 @@ export interface Segment {
   samples?: Float32Array;
   lumaFrame?: CapturedFrame;
   rgbFrame?: CapturedFrame;
+  /** The Camera starts its own playback with this segment. */
+  hasPlaybackChanged?: boolean;
 }
 
 export interface Recording {
@@ -18,7 +20,7 @@ export interface Recording {
   segments: AsyncIterable<Segment> | Iterable<Segment>;
 }
 
-export function createAudioRecording(samples: Float32Array): Recording {
+export function createAudioRecording(samples: Float32Array): Recording & { segments: Segment[] } {
   const segments = Array.from({ length: Math.ceil(samples.length / SEGMENT_SAMPLE_COUNT) }, (_, index) => ({
     samples: samples.subarray(index * SEGMENT_SAMPLE_COUNT, (index + 1) * SEGMENT_SAMPLE_COUNT),
   }));

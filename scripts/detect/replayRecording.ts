@@ -71,7 +71,10 @@ export async function replayRecording(
   const recentSamples = new Float32Array(2 * SEGMENT_SAMPLE_COUNT);
   let segmentCount = 0;
 
-  async function playSegment({ samples, lumaFrame, rgbFrame }: Segment): Promise<void> {
+  async function playSegment({ samples, lumaFrame, rgbFrame, hasPlaybackChanged }: Segment): Promise<void> {
+    if (hasPlaybackChanged) {
+      pipeline.notifyPlaybackChanged();
+    }
     recentSamples.copyWithin(0, SEGMENT_SAMPLE_COUNT).fill(0, SEGMENT_SAMPLE_COUNT);
     recentSamples.set(samples ?? [], SEGMENT_SAMPLE_COUNT);
     const firstSampleIndex = (segmentCount - 1) * SEGMENT_SAMPLE_COUNT;

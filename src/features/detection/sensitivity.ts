@@ -13,6 +13,6 @@ export interface Thresholds {
 
 export const THRESHOLDS: Record<Sensitivity, Thresholds> = {
   low: { motionFraction: 0.08, cryEvidence: 1, loudSoundMarginDb: 8, imageConfidence: 0.5 },
-  medium: { motionFraction: 0.04, cryEvidence: 0.35, loudSoundMarginDb: 4, imageConfidence: 0.4 },
-  high: { motionFraction: 0.02, cryEvidence: 0.15, loudSoundMarginDb: 3, imageConfidence: 0.35 },
+  medium: { motionFraction: 0.04, cryEvidence: 0.35, loudSoundMarginDb: 4, imageConfidence: 0.35 },
+  high: { motionFraction: 0.02, cryEvidence: 0.15, loudSoundMarginDb: 3, imageConfidence: 0.3 },
 };

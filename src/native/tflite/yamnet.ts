@@ -4,7 +4,7 @@ import { type ModelRunner, runModel } from './modelRunner';
 export const YAMNET_TENSOR_LENGTHS = { inputLength: SOUND_WINDOW_SAMPLE_COUNT, outputLength: 521 };
 
 /** "Crying, sobbing" and "Baby cry, infant cry". */
-const CRY_CLASS_INDICES = [19, 20];
+export const CRY_CLASS_INDICES = [19, 20];
 
 /** Sounds that also raise the cry classes. */
 const CONFUSABLE_CLASS_INDICES = [

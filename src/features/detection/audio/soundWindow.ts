@@ -9,6 +9,8 @@ const TARGET_RMS = 0.01;
 const MAX_GAIN = 31.6;
 /** The blocks that one window covers. */
 const BLOCK_COUNT = 10;
+/** After a longer gap, such as push-to-talk, the window's older samples are discarded. */
+const MAX_BLOCK_GAP_MS = 1_000;
 /** A window whose blocks differ by less than this holds a steady sound. */
 const STEADY_RANGE_DB = 4;
 /** A block this far below the loudest is a pause, however quiet the rest of the window is. */
@@ -40,6 +42,10 @@ export function createSoundWindow(): SoundWindow {
 
   return {
     append(samples, blocks) {
+      if (blocks[0] && windowBlocks.every(({ endMs }) => blocks[0]!.endMs - endMs > MAX_BLOCK_GAP_MS)) {
+        windowSamples.fill(0);
+        windowBlocks = [];
+      }
       const newSamples = samples.subarray(-SOUND_WINDOW_SAMPLE_COUNT);
       windowSamples.copyWithin(0, newSamples.length);
       windowSamples.set(newSamples, SOUND_WINDOW_SAMPLE_COUNT - newSamples.length);

@@ -48,6 +48,7 @@ function matchHistograms(referencePixels: Uint8Array, pixels: Uint8Array): ToneC
 function compareFrames(referencePixels: Uint8Array, pixels: Uint8Array, { minLevels, maxLevels }: ToneCurve) {
   const differenceHistogram = new Uint32Array(LUMA_LEVEL_COUNT);
   const pixelCount = pixels.length;
+  const maxUnclippedLevel = UNCLIPPED_RANGE.max;
   let netBrighterCount = 0;
   for (let index = 0; index < pixelCount; index++) {
     const referenceLevel = referencePixels[index]!;
@@ -59,11 +60,13 @@ function compareFrames(referencePixels: Uint8Array, pixels: Uint8Array, { minLev
     } else if (deficit > 0) {
       differenceHistogram[deficit]!++;
       netBrighterCount--;
-    } else {
+    } else if (pixels[index]! > 0 && pixels[index]! <= maxUnclippedLevel) {
+      // A clipped pixel shows no noise, so it would lower the estimate for the others.
       differenceHistogram[0]!++;
     }
   }
-  const noiseThreshold = NOISE_MULTIPLE * findLevelAtRank(differenceHistogram, pixelCount / 2);
+  const measuredCount = differenceHistogram[0]! + countAbove(differenceHistogram, 0);
+  const noiseThreshold = NOISE_MULTIPLE * findLevelAtRank(differenceHistogram, measuredCount / 2);
   const threshold = Math.min(MAX_DIFFERENCE_THRESHOLD, Math.max(MIN_DIFFERENCE_THRESHOLD, noiseThreshold));
   return {
     changedFraction: countAbove(differenceHistogram, threshold) / pixelCount,

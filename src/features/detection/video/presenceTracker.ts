@@ -4,8 +4,6 @@ import type { TimeSpan } from '../momentTracker';
 const ABSENCE_TIMEOUT_MS = 10_000;
 /** A subject that is present stays so at this fraction of the threshold. */
 const HOLD_THRESHOLD_RATIO = 0.75;
-/** One sighting at this multiple of the threshold needs no confirmation by the next frame. */
-const CERTAIN_THRESHOLD_RATIO = 1.5;
 
 /** `seen` is a sighting of a subject that was already present. */
 export interface PresenceEvent {
@@ -21,7 +19,10 @@ export interface PresenceTracker {
   cancelTransition(): void;
 }
 
-/** Turns per-frame confidences for one class into appearances and absences. The subject starts absent. */
+/**
+ * Turns per-frame confidences for one class into appearances and absences. The subject starts absent.
+ * An appearance takes two consecutive sightings, because a person half in the frame can score as a pet.
+ */
 export function createPresenceTracker(threshold: number): PresenceTracker {
   let isPresent = false;
   /** The time of the first of the consecutive observations that contradict `isPresent`. */
@@ -36,7 +37,7 @@ export function createPresenceTracker(threshold: number): PresenceTracker {
       }
       const span = { startMs: transitionStartMs ?? atMs, endMs: atMs };
       const isConfirmed = isSeen
-        ? transitionStartMs !== null || confidence >= threshold * CERTAIN_THRESHOLD_RATIO
+        ? transitionStartMs !== null
         : span.endMs - span.startMs >= ABSENCE_TIMEOUT_MS;
       if (!isConfirmed) {
         transitionStartMs = span.startMs;
