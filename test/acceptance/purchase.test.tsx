@@ -100,5 +100,6 @@ test('a reopened Paywall shows no earlier outcome', async () => {
   await app.tapButton('Close');
   await app.tapButton('7 days left');
 
-  expect(app.screen.getByText('One purchase. No subscription.')).toBeOnTheScreen();
+  expect(app.screen.getByRole('button', { name: BUY_LABEL })).toBeOnTheScreen();
+  expect(app.screen.queryByText('Cancelled. Nothing changed.')).toBeNull();
 });

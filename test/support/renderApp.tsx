@@ -65,7 +65,7 @@ export async function renderApp(network: TestNetwork, device: TestDevice = netwo
   }
 
   /** Stops the app as a kill does. The device and its storage remain. */
-  function dispose(): void {
+  function disposeApp(): void {
     runningApps.delete(device.address);
     renderRunningApps();
     app.dispose();
@@ -79,7 +79,7 @@ export async function renderApp(network: TestNetwork, device: TestDevice = netwo
     screen,
     store: app.store,
     dispatch: app.store.dispatch,
-    dispose,
+    dispose: disposeApp,
     runAction,
     /** Advances the clock that all devices of `network` share. */
     advanceTime,
