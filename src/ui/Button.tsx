@@ -22,13 +22,15 @@ interface ButtonProps {
 
 export function Button({
   label,
-  variant = 'primary',
+  variant: enabledVariant = 'primary',
   icon,
   isIconFilled,
   isDisabled,
   isBusy = false,
   onPress,
 }: ButtonProps) {
+  // A faded fill looks muddy, so a disabled primary button is drawn as a secondary one.
+  const variant = isDisabled && enabledVariant === 'primary' ? 'secondary' : enabledVariant;
   const color = LABEL_COLORS[variant];
   const isFilled = variant === 'primary' || variant === 'alarm';
 

@@ -5,14 +5,13 @@ import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { colors, sizes, spacing, type ColorName } from './tokens';
 import { Touchable } from './Touchable';
-import { useIsLargeText } from './typography';
 
 export interface ListRowProps {
   title: string;
   subtitle?: string;
   icon?: IconComponent;
   iconColor?: ColorName;
-  /** Text at the end of the row. It moves below the title under large text. */
+  /** Text at the end of the row. It moves below the title when both do not fit on one line. */
   value?: string;
   valueColor?: ColorName;
   trailing?: ReactNode;
@@ -29,21 +28,24 @@ export function ListRow({
   trailing,
   onPress,
 }: ListRowProps) {
-  const isLargeText = useIsLargeText();
-  const valueText = value !== undefined && (
-    <Text variant={valueColor ? 'label' : 'body'} color={valueColor ?? 'textSecondary'}>
-      {value}
-    </Text>
-  );
   const content = (
     <>
       {icon && <Icon icon={icon} color={iconColor} />}
       <View style={styles.text}>
-        <Text variant="rowTitle">{title}</Text>
-        {subtitle !== undefined && <Text color="textSecondary">{subtitle}</Text>}
-        {isLargeText && valueText}
+        <View style={styles.titles}>
+          <Text variant="rowTitle">{title}</Text>
+          {subtitle !== undefined && <Text color="textSecondary">{subtitle}</Text>}
+        </View>
+        {value !== undefined && (
+          <Text
+            variant={valueColor ? 'label' : 'body'}
+            color={valueColor ?? 'textSecondary'}
+            style={styles.value}
+          >
+            {value}
+          </Text>
+        )}
       </View>
-      {!isLargeText && valueText}
       {trailing}
     </>
   );
@@ -93,6 +95,8 @@ const styles = StyleSheet.create({
     gap: 14,
     paddingVertical: spacing.xs,
   },
-  text: { flex: 1 },
+  text: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
+  titles: { flexGrow: 1, maxWidth: '100%' },
+  value: { maxWidth: '100%' },
   divider: { height: 1, backgroundColor: colors.divider },
 });

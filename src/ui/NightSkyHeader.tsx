@@ -8,7 +8,7 @@ import { layoutStyles, useScreenPadding } from './layout';
 import { Text } from './Text';
 import { sizes, spacing } from './tokens';
 
-const ARTWORK = { width: 390, height: 340, horizonY: 256 } as const;
+const ARTWORK = { width: 390, height: 340, horizonY: 286, visibleHeight: 256 } as const;
 const MAX_SCREEN_FRACTION = 0.36;
 
 interface NightSkyHeaderProps {
@@ -24,13 +24,13 @@ export function NightSkyHeader({ title, children }: NightSkyHeaderProps) {
   const padding = useScreenPadding();
   const scale = frame.width / ARTWORK.width;
   const horizonY = ARTWORK.horizonY * scale;
-  const minHeight = Math.min(horizonY, frame.height * MAX_SCREEN_FRACTION);
+  const minHeight = Math.min(ARTWORK.visibleHeight * scale, frame.height * MAX_SCREEN_FRACTION);
 
   return (
     <View style={[styles.header, { minHeight, paddingTop: padding.top }]}>
       <Illustration
         name="night-sky"
-        style={[styles.artwork, { height: ARTWORK.height * scale, top: (minHeight - horizonY) * 0.6 }]}
+        style={[styles.artwork, { height: ARTWORK.height * scale, top: (minHeight - horizonY) * 0.85 }]}
       />
       <Gradient name="fadeIn" style={styles.fade} />
       <View style={layoutStyles.column}>

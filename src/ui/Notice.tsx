@@ -22,7 +22,7 @@ export function Notice({ title, message, tone = 'info', icon = CircleAlert, trai
   useAnnouncement(message === undefined ? title : `${title} ${message}`);
 
   return (
-    <View style={[styles.notice, styles[tone], Boolean(trailing) && styles.withTrailing]}>
+    <View style={[styles.notice, styles[tone]]}>
       <Icon icon={icon} color={color} size={24} />
       <View accessible role="alert" style={styles.text}>
         <Text variant="rowTitle" color={color}>
@@ -30,7 +30,7 @@ export function Notice({ title, message, tone = 'info', icon = CircleAlert, trai
         </Text>
         {message !== undefined && <Text color="textSecondary">{message}</Text>}
       </View>
-      {trailing}
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
     </View>
   );
 }
@@ -40,13 +40,14 @@ const styles = StyleSheet.create({
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 14,
-    paddingHorizontal: spacing.lg,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
     paddingVertical: 14,
     borderRadius: radii.notice,
     borderWidth: 1,
   },
-  withTrailing: { paddingRight: spacing.xs },
+  // The control's 48 pt target overlaps the padding, so that the text keeps its width.
+  trailing: { margin: -spacing.sm },
   info: { backgroundColor: colors.surfaceControl, borderColor: colors.divider },
   fault: { backgroundColor: colors.faultSurface, borderColor: colors.faultBorder },
   text: { flex: 1 },

@@ -8,7 +8,7 @@ import { colors } from './tokens';
 
 /** Each layer fades as a whole, so a frame changes three opacities and redraws no star. */
 const LAYER_PERIODS_MS = [12_000, 15_400, 19_800];
-const STARS_PER_LAYER = 44;
+const STARS_PER_LAYER = 56;
 
 /** Returns a fixed pseudorandom number from 0 to 1 for `seed`. */
 function hashToFraction(seed: number): number {
@@ -22,8 +22,8 @@ function createStars(layerIndex: number) {
     return {
       x: hashToFraction(seed) * 100,
       y: hashToFraction(seed + 1) * 100,
-      radius: 0.6 + hashToFraction(seed + 2) ** 3 * 1.6,
-      opacity: 0.35 + hashToFraction(seed + 3) * 0.6,
+      radius: 0.8 + hashToFraction(seed + 2) ** 3 * 1.6,
+      opacity: 0.5 + hashToFraction(seed + 3) * 0.5,
     };
   });
 }

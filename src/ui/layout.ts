@@ -12,6 +12,13 @@ export function useScreenPadding(): { top: number; bottom: number } {
   };
 }
 
+const NARROW_SCREEN_WIDTH = 360;
+
+/** True on the smallest phones, where a row must drop its decoration to fit. */
+export function useIsNarrowScreen(): boolean {
+  return useSafeAreaFrame().width < NARROW_SCREEN_WIDTH;
+}
+
 /** Returns the width inside the side margins of `layoutStyles.column`. */
 export function useContentWidth(): number {
   return Math.min(useSafeAreaFrame().width, sizes.maxContentWidth) - 2 * sizes.screenMargin;

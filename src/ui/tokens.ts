@@ -37,7 +37,7 @@ export const gradients = {
   primary: ['#FFD08A', '#F9B05A'],
   alarm: ['#FF9F8F', '#FA8274'],
   stars: ['#0B0F30', colors.cameraBackground],
-  nightLight: ['#B8681C', '#6B3409', '#1A0C02'],
+  nightLight: ['#2B1404', '#6E3A0C', '#2B1404'],
   fadeIn: ['rgba(8, 11, 22, 0)', colors.background],
   fadeOut: [colors.background, 'rgba(8, 11, 22, 0)'],
 } as const;

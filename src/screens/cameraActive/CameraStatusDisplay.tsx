@@ -1,7 +1,7 @@
-import Moon from 'lucide-react-native/icons/moon';
 import Music from 'lucide-react-native/icons/music';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
 import { useAppSelector } from '../../features/hooks';
 import type { RootState } from '../../features/rootReducer';
@@ -20,6 +20,7 @@ import { getBatteryIcon } from '../shared/batteryIcon';
 import { SessionClock } from '../shared/SessionClock';
 
 const MONITORING_LABEL = 'Monitoring';
+const CRESCENT_PATH = 'M21 1A23 23 0 1 0 47 31A20.5 20.5 0 0 1 21 1Z';
 
 function selectStatusLabel(state: RootState): string {
   const session = selectSession(state);
@@ -47,11 +48,13 @@ export function CameraStatusDisplay({ color, detailColor }: { color: ColorName; 
 
   return (
     <View style={styles.display}>
-      <View style={styles.moon}>
+      <View aria-hidden style={styles.moon}>
         <Glow size={260} opacity={0.12} />
-        <Icon icon={Moon} color="accent" size={52} isFilled />
+        <Svg width={52} height={52} viewBox="0 0 48 48">
+          <Path d={CRESCENT_PATH} fill={colors.accent} />
+        </Svg>
       </View>
-      <View style={[layoutStyles.row, styles.line]}>
+      <View style={[layoutStyles.row, isStarted ? styles.line : styles.twoLines]}>
         {label === MONITORING_LABEL && <View style={styles.dot} />}
         <Text role="heading" variant="heading" color={color} isCentered style={styles.text}>
           {label}
@@ -60,7 +63,7 @@ export function CameraStatusDisplay({ color, detailColor }: { color: ColorName; 
       {isStarted && <SessionClock variant="clock" color={color} />}
       <View style={[layoutStyles.row, styles.line]}>
         <Icon icon={detail.icon} color={detailColor} size={18} />
-        <Text color={detailColor} maxScale={1.5} numberOfLines={2} style={styles.text}>
+        <Text color={detailColor} maxScale={1.3} numberOfLines={2} style={styles.text}>
           {detail.text}
         </Text>
       </View>
@@ -71,7 +74,8 @@ export function CameraStatusDisplay({ color, detailColor }: { color: ColorName; 
 const styles = StyleSheet.create({
   display: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs },
   moon: { marginBottom: spacing.md, opacity: 0.5 },
-  line: { maxWidth: 280 },
+  line: { maxWidth: '100%' },
+  twoLines: { maxWidth: 210, marginBottom: spacing.xs },
   text: { flexShrink: 1 },
   dot: { width: 8, height: 8, borderRadius: radii.round, backgroundColor: colors.statusLive, opacity: 0.55 },
 });

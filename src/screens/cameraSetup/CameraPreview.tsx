@@ -8,9 +8,9 @@ import { selectCameraStatus } from '../../features/session/cameraStatusSlice';
 import { useVideoStream } from '../../features/session/hooks';
 import { useServices } from '../../services/ServicesContext';
 import { Icon } from '../../ui/Icon';
-import { layoutStyles } from '../../ui/layout';
+import { layoutStyles, useIsNarrowScreen } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { colors, radii, spacing } from '../../ui/tokens';
+import { colors, radii, sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { FlipCameraButton } from '../shared/FlipCameraButton';
 
@@ -19,6 +19,7 @@ const PLACEMENT_TIP = 'Keep phone and cable at least 1\u00A0m\u00A0(3\u00A0ft) f
 /** The whole picture that the Viewer will get, above the placement tip. */
 export function CameraPreview({ onOpenGuide }: { onOpenGuide(): void }) {
   const { VideoView } = useServices().views;
+  const isNarrow = useIsNarrowScreen();
   const stream = useVideoStream();
   const isMirrored = useAppSelector((state) => selectCameraStatus(state).facingMode === 'user');
 
@@ -46,9 +47,9 @@ export function CameraPreview({ onOpenGuide }: { onOpenGuide(): void }) {
         accessibilityHint="Opens the placement guide"
         feedback="fade"
         onPress={() => onOpenGuide()}
-        style={styles.tip}
+        style={[styles.tip, isNarrow && styles.narrowTip]}
       >
-        <Icon icon={Ruler} color="accent" />
+        {!isNarrow && <Icon icon={Ruler} color="accent" />}
         <Text variant="label" maxScale={1.4} style={layoutStyles.fill}>
           {PLACEMENT_TIP}
         </Text>
@@ -62,13 +63,15 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.surfaceControl },
   picture: {
     flexGrow: 1,
-    minHeight: 96,
+    minHeight: 88,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.cameraBackground,
   },
+  narrowTip: { gap: 0, paddingRight: spacing.xs, paddingVertical: spacing.xs },
   flip: { position: 'absolute', top: 10, right: 10 },
   tip: {
+    minHeight: sizes.target,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

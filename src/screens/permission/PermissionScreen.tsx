@@ -58,7 +58,7 @@ export function PermissionScreen({ sessionRole }: { sessionRole: SessionRole }) 
   return (
     <Screen
       header={<Header onBack={closeScreen} />}
-      hero={<HeroIllustration name="permission" reservedHeight={460} />}
+      hero={<HeroIllustration name="permission" reservedHeight={430} />}
       contentStyle={styles.content}
       footer={
         <>

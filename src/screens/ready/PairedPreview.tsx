@@ -32,7 +32,7 @@ export function PairedPreview() {
           Paired
         </Text>
         <Text color="textSecondary">
-          {isVideoFresh ? 'Can you see the whole cot?' : 'Waiting for the picture.'}
+          {isVideoFresh ? 'Can you see the whole\u00A0cot?' : 'Waiting for the picture.'}
         </Text>
         <View style={layoutStyles.row}>
           <Icon icon={Lock} color="text" size={16} />

@@ -17,7 +17,7 @@ export function CenteredMessage({ icon, title, message }: CenteredMessageProps) 
   return (
     <View accessible role="alert" style={styles.message}>
       <Icon icon={icon} color="statusFault" size={32} />
-      <Text variant="heading" isCentered style={styles.title}>
+      <Text variant="heading" isCentered>
         {title}
       </Text>
       <Text color="textSecondary" isCentered>
@@ -28,6 +28,12 @@ export function CenteredMessage({ icon, title, message }: CenteredMessageProps) 
 }
 
 const styles = StyleSheet.create({
-  message: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
-  title: { maxWidth: 280 },
+  message: {
+    flexGrow: 1,
+    maxWidth: 300,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
 });

@@ -4,19 +4,24 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Illustration } from '../../ui/Illustration';
 import { Text } from '../../ui/Text';
 import { colors, radii, spacing } from '../../ui/tokens';
+import { useIsLargeText } from '../../ui/typography';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 
-const MAX_ARTWORK_SCREEN_FRACTION = 0.22;
+/** On a shorter screen, or with large text, the instruction needs the artwork's space. */
+const MIN_SCREEN_HEIGHT_FOR_ARTWORK = 700;
 
 export function HotspotGuide({ title, message }: { title: string; message: string }) {
-  const maxHeight = useSafeAreaFrame().height * MAX_ARTWORK_SCREEN_FRACTION;
+  const isLargeText = useIsLargeText();
+  const hasArtwork = useSafeAreaFrame().height >= MIN_SCREEN_HEIGHT_FOR_ARTWORK && !isLargeText;
   useAnnouncement(`${title} ${message}`);
 
   return (
     <View style={styles.card}>
-      <Illustration name="hotspot-guide" style={[styles.artwork, { maxHeight }]} />
+      {hasArtwork && <Illustration name="hotspot-guide" style={styles.artwork} />}
       <Text role="alert" color="textSecondary" style={styles.text}>
-        <Text variant="rowTitle">{title}</Text> {message}
+        <Text variant="rowTitle">{title}</Text>
+        {'\n'}
+        {message}
       </Text>
     </View>
   );
@@ -24,6 +29,6 @@ export function HotspotGuide({ title, message }: { title: string; message: strin
 
 const styles = StyleSheet.create({
   card: { overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.surface },
-  artwork: { minWidth: '100%', aspectRatio: 350 / 160 },
+  artwork: { aspectRatio: 350 / 160 },
   text: { padding: spacing.lg },
 });

@@ -3,19 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { useAppDispatch } from '../../features/hooks';
 import { closeSession } from '../../features/session/commands';
 import { Header } from '../../ui/Header';
-import { useContentWidth } from '../../ui/layout';
+import { useIsNarrowScreen } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { colors, radii, spacing } from '../../ui/tokens';
 import { useIsLargeText } from '../../ui/typography';
 
 const STEP_TITLES = ['Camera', 'Scan', 'Ready'] as const;
-const MIN_WIDTH_FOR_STEP_TEXT = 320;
 
 /** The header of the three setup screens. Back cancels the pairing. */
 export function SetupHeader({ title }: { title: (typeof STEP_TITLES)[number] }) {
   const dispatch = useAppDispatch();
   const isLargeText = useIsLargeText();
-  const hasStepText = useContentWidth() >= MIN_WIDTH_FOR_STEP_TEXT && !isLargeText;
+  const hasStepText = !useIsNarrowScreen() && !isLargeText;
   const stepIndex = STEP_TITLES.indexOf(title);
   const stepText = `Step ${stepIndex + 1} of ${STEP_TITLES.length}`;
 

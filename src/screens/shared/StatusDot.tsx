@@ -11,15 +11,17 @@ export function StatusDot({ color }: { color: ColorName }) {
   const pulseStyle = usePulseStyle(PULSE_PERIOD_MS);
   const fill = { backgroundColor: colors[color] };
   return (
-    <Animated.View style={[styles.frame, pulseStyle]}>
-      <View style={[styles.halo, fill]} />
+    <View style={styles.frame}>
+      <Animated.View style={[StyleSheet.absoluteFill, pulseStyle]}>
+        <View style={[styles.halo, fill]} />
+      </Animated.View>
       <View style={[styles.dot, fill]} />
-    </Animated.View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { width: 18, height: 18, alignItems: 'center', justifyContent: 'center' },
-  halo: { ...StyleSheet.absoluteFill, borderRadius: radii.round, opacity: 0.22 },
+  halo: { ...StyleSheet.absoluteFill, borderRadius: radii.round, opacity: 0.3 },
   dot: { width: 9, height: 9, borderRadius: radii.round },
 });

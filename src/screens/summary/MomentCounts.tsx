@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { SessionSummary } from '../../features/summary/sessionSummary';
 import { MOMENT_TYPES, type MomentType } from '../../protocol/moment';
-import { useContentWidth } from '../../ui/layout';
+import { useIsNarrowScreen } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { spacing, type ColorName } from '../../ui/tokens';
 import { useIsLargeText } from '../../ui/typography';
@@ -15,7 +15,6 @@ const COUNT_LABELS: Record<MomentType, string> = {
   empty: 'Empty',
   pet: 'Pets',
 };
-const MIN_SINGLE_ROW_WIDTH = 330;
 const MAX_SINGLE_ROW_COUNT = 999;
 
 function getCountColor(type: MomentType, count: number): ColorName {
@@ -25,8 +24,7 @@ function getCountColor(type: MomentType, count: number): ColorName {
 
 export function MomentCounts({ summary: { counts, detectors, moments } }: { summary: SessionSummary }) {
   const isLargeText = useIsLargeText();
-  const isSingleRow =
-    useContentWidth() >= MIN_SINGLE_ROW_WIDTH && !isLargeText && moments.length <= MAX_SINGLE_ROW_COUNT;
+  const isSingleRow = !useIsNarrowScreen() && !isLargeText && moments.length <= MAX_SINGLE_ROW_COUNT;
 
   return (
     <View style={styles.counts}>

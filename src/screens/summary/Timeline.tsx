@@ -3,7 +3,7 @@ import Svg, { Path, Rect } from 'react-native-svg';
 
 import type { SessionSummary } from '../../features/summary/sessionSummary';
 import { formatDuration } from '../../ui/format';
-import { useContentWidth } from '../../ui/layout';
+import { layoutStyles, useContentWidth } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { colors, spacing } from '../../ui/tokens';
 import { useTimeOfDayFormat } from '../shared/useTimeOfDayFormat';
@@ -11,13 +11,21 @@ import { getTimelineGeometry, type Span } from './timelineGeometry';
 
 const HEIGHT = 40;
 const BAR_HEIGHT = 16;
+const HATCH_PITCH = 6;
 
 function createTickPath(positions: number[], length: number): string {
   return positions.map((x) => `M${x} ${(HEIGHT - length) / 2}v${length}`).join('');
 }
 
+/** Fills each gap with slanted strokes. */
 function createGapPath(gaps: Span[]): string {
-  return gaps.map(({ start, end }) => `M${(start + end) / 2} 13l-5 14m10 -14l-5 14`).join('');
+  return gaps
+    .map(({ start, end }) => {
+      const strokeCount = Math.floor((end - start - HATCH_PITCH / 2) / HATCH_PITCH);
+      const firstX = (start + end - (strokeCount - 1) * HATCH_PITCH) / 2;
+      return `M${firstX + 2} 13${`l-4 14m${HATCH_PITCH + 4} -14`.repeat(strokeCount)}`;
+    })
+    .join('');
 }
 
 export function Timeline({ summary }: { summary: SessionSummary }) {
@@ -44,7 +52,7 @@ export function Timeline({ summary }: { summary: SessionSummary }) {
           ))}
           <Path d={createGapPath(gaps)} stroke={colors.statusFault} strokeWidth={2} />
           <Path d={createTickPath(otherTicks, 22)} stroke={colors.accent} strokeWidth={3} />
-          <Path d={createTickPath(cryTicks, 34)} stroke={colors.statusFault} strokeWidth={5} />
+          <Path d={createTickPath(cryTicks, 34)} stroke={colors.statusFault} strokeWidth={4} />
         </Svg>
       </View>
       <View
@@ -57,10 +65,15 @@ export function Timeline({ summary }: { summary: SessionSummary }) {
         <Text variant="label">{formatTime(summary.endedAt)}</Text>
       </View>
       {gaps.length > 0 && (
-        <Text color="statusFault" style={styles.gapCaption}>
-          {'// '}Not monitored for {formatDuration(Math.ceil(gapSec))}
-          {gapCountSuffix}
-        </Text>
+        <View style={[layoutStyles.row, styles.gapCaption]}>
+          <Text aria-hidden variant="label" color="statusFault">
+            {'//'}
+          </Text>
+          <Text color="statusFault" style={layoutStyles.fill}>
+            Not monitored for {formatDuration(Math.ceil(gapSec))}
+            {gapCountSuffix}
+          </Text>
+        </View>
       )}
     </View>
   );

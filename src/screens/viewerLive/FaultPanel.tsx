@@ -44,7 +44,7 @@ export function FaultPanel({ fault }: { fault: Fault }) {
         contentContainerStyle={[layoutStyles.column, styles.content]}
       >
         <FaultMessage title={fault.title} body={fault.body} />
-        <DividedList>
+        <DividedList style={styles.remedies}>
           {REMEDIES[fault.id]?.map((remedy) => (
             <ListRow key={remedy.title} {...remedy} />
           ))}
@@ -72,7 +72,8 @@ export function FaultPanel({ fault }: { fault: Fault }) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.xs, paddingTop: spacing.lg },
+  content: { flexGrow: 1, gap: spacing.xs, paddingTop: spacing.lg },
+  remedies: { flexGrow: 1, justifyContent: 'center' },
   footer: { paddingTop: spacing.sm },
   silenced: {
     minHeight: sizes.alarmButton,

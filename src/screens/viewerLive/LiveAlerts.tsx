@@ -7,10 +7,17 @@ import { selectBannerMoment, warningDismissed } from '../../features/alerts/aler
 import { selectFaults } from '../../features/alerts/faults';
 import { selectVisibleWarning } from '../../features/alerts/warnings';
 import { useAppDispatch, useAppSelector } from '../../features/hooks';
+import type { RootState } from '../../features/rootReducer';
 import { IconButton } from '../../ui/IconButton';
 import { Notice } from '../../ui/Notice';
 import { spacing } from '../../ui/tokens';
 import { MomentBanner } from './MomentBanner';
+
+/** Returns the number of banners that `LiveAlerts` shows. */
+export function selectLiveAlertCount(state: RootState): number {
+  const alerts = [selectFaults(state)[0], selectBannerMoment(state) ?? selectVisibleWarning(state)];
+  return alerts.filter(Boolean).length;
+}
 
 interface LiveAlertsProps {
   /** Shows titles without their messages, where space is short. */
@@ -35,7 +42,7 @@ export function LiveAlerts({ isCompact, fallback, style }: LiveAlertsProps) {
           tone="fault"
           icon={TriangleAlert}
           title={fault.title}
-          message={isCompact ? undefined : fault.body}
+          message={isCompact || moment || warning ? undefined : fault.body}
         />
       )}
       {moment && <MomentBanner key={moment.id} moment={moment} isCompact={isCompact || Boolean(fault)} />}

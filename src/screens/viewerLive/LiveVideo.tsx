@@ -11,7 +11,7 @@ import { ZoomableView } from './ZoomableView';
 
 interface LiveVideoProps {
   aspectRatio: number;
-  /** True in a picture-in-picture window, where only a short title fits. */
+  /** True while Android shows the whole app in a picture-in-picture window. */
   isMiniature: boolean;
   onAspectRatioChange(aspectRatio: number): void;
   onTap(): void;
@@ -22,6 +22,24 @@ export function LiveVideo({ aspectRatio, isMiniature, onAspectRatioChange, onTap
   const { VideoView } = useServices().views;
   const stream = useVideoStream();
   const isFresh = useAppSelector(selectIsVideoFresh);
+  const video = (
+    <VideoView
+      stream={isFresh ? stream : null}
+      fit="contain"
+      pictureInPictureCover={<VideoCover />}
+      onSizeChange={({ width, height }) => onAspectRatioChange(width / height)}
+      style={layoutStyles.fill}
+    />
+  );
+
+  // Android runs no animation in picture-in-picture, so a zoom could not be reset there.
+  if (isMiniature)
+    return (
+      <>
+        {video}
+        {!isFresh && <VideoCover />}
+      </>
+    );
 
   return (
     <>
@@ -34,16 +52,10 @@ export function LiveVideo({ aspectRatio, isMiniature, onAspectRatioChange, onTap
         style={StyleSheet.absoluteFill}
       >
         <ZoomableView aspectRatio={aspectRatio} onTap={onTap}>
-          <VideoView
-            stream={isFresh ? stream : null}
-            fit="contain"
-            pictureInPictureCover={<VideoCover />}
-            onSizeChange={({ width, height }) => onAspectRatioChange(width / height)}
-            style={layoutStyles.fill}
-          />
+          {video}
         </ZoomableView>
       </View>
-      {!isFresh && (isMiniature ? <VideoCover /> : <DetailedVideoCover />)}
+      {!isFresh && <DetailedVideoCover />}
     </>
   );
 }

@@ -73,8 +73,8 @@ const styles = StyleSheet.create({
   },
   badge: {
     position: 'absolute',
-    top: -spacing.xxs,
-    right: -6,
+    top: -spacing.xs,
+    right: -spacing.sm,
     minWidth: 24,
     height: 24,
     alignItems: 'center',

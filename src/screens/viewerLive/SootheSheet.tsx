@@ -13,12 +13,13 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Sheet } from '../../ui/Sheet';
 import { sizes, spacing } from '../../ui/tokens';
 import { TrackTile } from '../../ui/TrackTile';
+import { useIsLargeText } from '../../ui/typography';
 import { VolumeSlider } from '../../ui/VolumeSlider';
 import { getSootheSubtitle, getStopLabel, isSoothing } from './sootheLabels';
 
 type SootheSelection = Omit<SootheRequest, 'play'>;
 
-const TILE_SIZE = 92;
+const TILE_SIZES = { regular: 92, largeText: 116 };
 const VISUAL_OPTIONS = [
   { value: 'off', label: 'No light' },
   { value: 'stars', label: 'Stars' },
@@ -34,6 +35,7 @@ export function SootheSheet({ onClose }: { onClose(): void }) {
   const dispatch = useAppDispatch();
   const tracks = useAppSelector(selectSootheTracks);
   const playback = useAppSelector((state) => selectCameraStatus(state).playback);
+  const tileSize = TILE_SIZES[useIsLargeText() ? 'largeText' : 'regular'];
   const isActive = isSoothing(playback);
   const [selection, setSelection] = useState<SootheSelection>({
     // A track that was stopped must not restart when only the running light is changed.
@@ -76,7 +78,7 @@ export function SootheSheet({ onClose }: { onClose(): void }) {
             key={id}
             trackId={id}
             title={title}
-            size={TILE_SIZE}
+            size={tileSize}
             titleLineCount={1}
             isSelected={id === selection.trackId}
             isPlaying={playback.isPlaying && id === playback.trackId}

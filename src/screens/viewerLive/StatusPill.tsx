@@ -7,6 +7,7 @@ import { selectCameraStatus } from '../../features/session/cameraStatusSlice';
 import { selectLiveStatus } from '../../features/session/selectors';
 import { formatPercent } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
+import { useIsNarrowScreen } from '../../ui/layout';
 import { pillStyle } from '../../ui/Pill';
 import { Text } from '../../ui/Text';
 import { colors, spacing } from '../../ui/tokens';
@@ -18,7 +19,6 @@ import { LIVE_STATUS_APPEARANCES } from './liveStatusAppearance';
 
 /** From this screen width the pill has room for a long status beside the clock and the battery. */
 const WIDE_SCREEN_WIDTH = 500;
-const NARROW_SCREEN_WIDTH = 360;
 
 /** The connection state as an icon and a word. */
 export function StatusLabel({ maxScale }: { maxScale?: number }) {
@@ -61,18 +61,16 @@ function CameraBattery({ maxScale }: { maxScale: number }) {
 
 export function StatusPill() {
   const status = useAppSelector(selectLiveStatus);
-  const { width } = useSafeAreaFrame();
-  const isWide = width >= WIDE_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
+  const isWide = useSafeAreaFrame().width >= WIDE_SCREEN_WIDTH;
   const maxScale = isWide ? 1.3 : 1;
   // The battery level is outdated during an outage. Otherwise a long status takes the clock's space.
   const hasBattery = status !== 'reconnecting';
-  const hasClock = isWide || status === 'live' || (!hasBattery && width >= NARROW_SCREEN_WIDTH);
+  const hasClock = isWide || status === 'live' || (!hasBattery && !isNarrow);
   const isFault = LIVE_STATUS_APPEARANCES[status].color === 'statusFault';
 
   return (
-    <View
-      style={[pillStyle, styles.pill, width < NARROW_SCREEN_WIDTH && styles.narrow, isFault && styles.fault]}
-    >
+    <View style={[pillStyle, styles.pill, isNarrow && styles.narrow, isFault && styles.fault]}>
       <StatusLabel maxScale={maxScale} />
       {hasClock && <View style={styles.separator} />}
       {hasClock && <SessionClock variant="pill" maxScale={maxScale} />}

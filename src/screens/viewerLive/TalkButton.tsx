@@ -25,6 +25,8 @@ const LABELS: Record<TalkStatus, string> = {
   noPermission: 'Talk is off',
   unavailable: 'Can’t talk now',
 };
+/** Fits the longest label, so that the neighboring buttons never move. */
+export const TALK_BUTTON_WIDTH = 136;
 const RING_WIDTH = 8;
 /** How far a thumb can slide off the button before speech stops. */
 const PRESS_RETENTION_OFFSET = 120;
@@ -54,13 +56,13 @@ export function TalkButton({ size, onExplainPermission }: TalkButtonProps) {
     ...createActivationProps('Talk', () => dispatch(isPressed ? talkReleased() : pressTalk())),
     pressRetentionOffset: PRESS_RETENTION_OFFSET,
     onPressIn: () => dispatch(pressTalk()),
-    onPressOut: () => dispatch(talkReleased()),
   };
 
   return (
     <Touchable
       aria-label={LABELS[status]}
       isDisabled={status === 'unavailable'}
+      onPressOut={() => dispatch(talkReleased())}
       {...(status === 'noPermission' ? { onPress: () => onExplainPermission() } : holdProps)}
       style={styles.button}
     >
@@ -91,8 +93,7 @@ export function TalkButton({ size, onExplainPermission }: TalkButtonProps) {
 }
 
 const styles = StyleSheet.create({
-  // The width fits the longest label, so that the neighboring buttons never move.
-  button: { width: 136, alignItems: 'center', gap: spacing.xxs },
+  button: { width: TALK_BUTTON_WIDTH, alignItems: 'center', gap: spacing.xxs },
   ring: { padding: RING_WIDTH, borderRadius: radii.round },
   availableRing: { backgroundColor: 'rgba(255, 191, 107, 0.1)' },
   talkingRing: { backgroundColor: 'rgba(255, 191, 107, 0.4)' },

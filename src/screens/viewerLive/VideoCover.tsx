@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../features/hooks';
-import type { RootState } from '../../features/rootReducer';
-import { selectLiveStatus } from '../../features/session/selectors';
+import { selectLiveStatus, type LiveStatus } from '../../features/session/selectors';
 import { selectSession, type Session } from '../../features/session/sessionSlice';
 import { formatClock } from '../../ui/format';
 import { Glow } from '../../ui/Glow';
@@ -18,23 +17,24 @@ import { LIVE_STATUS_APPEARANCES } from './liveStatusAppearance';
 const MAX_RING_SIZE = 208;
 const LARGE_RING_SIZE = 190;
 
-function selectCoverTitle(state: RootState): string {
-  const status = selectLiveStatus(state);
-  if (status === 'reconnecting') return 'Connection lost';
-  return status === 'resumingVideo' ? 'Resuming video' : LIVE_STATUS_APPEARANCES[status].label;
-}
+/** Replaces the status pill's label where the cover has room to say more. */
+const COVER_TITLES: Partial<Record<LiveStatus, string>> = {
+  reconnecting: 'Connection lost',
+  resumingVideo: 'Resuming video',
+  noAudio: 'No video or sound',
+  paused: 'Monitoring paused',
+};
 
 /** An opaque cover with the reason why there is no picture. It also fits picture-in-picture. */
 export function VideoCover({ hasDetail }: { hasDetail?: boolean }) {
   const status = useAppSelector(selectLiveStatus);
-  const title = useAppSelector(selectCoverTitle);
-  const { icon, color } = LIVE_STATUS_APPEARANCES[status];
+  const { label, icon, color } = LIVE_STATUS_APPEARANCES[status];
   return (
     <View style={[styles.cover, color === 'statusFault' && styles.faultCover]}>
       <Glow size={300} color={color} opacity={0.14} />
       <Icon icon={icon} color={color} size={32} />
       <Text variant="section" isCentered maxScale={1.2}>
-        {title}
+        {COVER_TITLES[status] ?? label}
       </Text>
       {hasDetail && status === 'noVideo' && (
         <Text color="textSecondary" maxScale={1.2}>
@@ -49,13 +49,18 @@ function ReconnectCountdown({ outage }: { outage: NonNullable<Session['outage']>
   const [size, setSize] = useState(MAX_RING_SIZE);
   const remainingSec = Math.max(0, -useElapsedSeconds(outage.deadlineMs));
   const isLarge = size >= LARGE_RING_SIZE;
+  const caption = (
+    <Text color="textSecondary" maxScale={1}>
+      to reconnect
+    </Text>
+  );
 
   return (
     <View
       onLayout={({ nativeEvent: { layout } }) =>
         setSize(Math.min(MAX_RING_SIZE, layout.height - spacing.md, layout.width - spacing.md))
       }
-      style={[styles.cover, styles.faultCover]}
+      style={[styles.cover, styles.faultCover, styles.countdown]}
     >
       <Glow size={size * 2} color="statusFault" opacity={0.2} />
       <ProgressRing
@@ -65,13 +70,12 @@ function ReconnectCountdown({ outage }: { outage: NonNullable<Session['outage']>
         color="statusFault"
       >
         {isLarge && <Icon icon={VideoOff} color="statusFault" size={26} />}
-        <Text role="timer" variant={isLarge ? 'countdown' : 'button'} isTabular>
+        <Text role="timer" variant={isLarge ? 'countdown' : 'button'} isTabular maxScale={1}>
           {formatClock(remainingSec)}
         </Text>
-        <Text color="textSecondary" maxScale={1}>
-          to reconnect
-        </Text>
+        {isLarge && caption}
       </ProgressRing>
+      {!isLarge && caption}
     </View>
   );
 }
@@ -91,5 +95,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.background,
   },
+  countdown: { flexDirection: 'row', gap: spacing.sm },
   faultCover: { backgroundColor: colors.faultBackground },
 });

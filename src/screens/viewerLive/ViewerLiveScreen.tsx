@@ -6,13 +6,14 @@ import { useAppSelector } from '../../features/hooks';
 import { selectDevice } from '../../features/session/deviceSlice';
 import { selectViewer } from '../../features/session/viewerSlice';
 import { useServices } from '../../services/ServicesContext';
-import { layoutStyles, useScreenPadding } from '../../ui/layout';
+import { layoutStyles, useIsNarrowScreen, useScreenPadding } from '../../ui/layout';
 import { Pill } from '../../ui/Pill';
 import { colors, sizes, spacing } from '../../ui/tokens';
 import { useIsLargeText } from '../../ui/typography';
+import { CONTROL_RAIL_WIDTH, ControlRail } from './ControlRail';
 import { DimView } from './DimView';
 import { LandscapeOverlay } from './LandscapeOverlay';
-import { LiveAlerts } from './LiveAlerts';
+import { LiveAlerts, selectLiveAlertCount } from './LiveAlerts';
 import { LivePanel } from './LivePanel';
 import { LiveVideo } from './LiveVideo';
 import { PictureInPictureBadge } from './PictureInPictureBadge';
@@ -43,6 +44,17 @@ function useRotation(): void {
   }, [display]);
 }
 
+function LiveHeader({ onEnd }: { onEnd(): void }) {
+  const paddingTop = useScreenPadding().top;
+  const paddingHorizontal = useIsNarrowScreen() ? spacing.xs : sizes.screenMargin;
+  return (
+    <View style={[styles.header, { paddingTop, paddingHorizontal }]}>
+      <StatusPill />
+      <Pill label="End" color="text" onPress={onEnd} />
+    </View>
+  );
+}
+
 /** Every layout is the same tree, so `LiveVideo` never remounts: iOS ties picture-in-picture to that view. */
 export function ViewerLiveScreen() {
   const screen = useSafeAreaFrame();
@@ -56,26 +68,22 @@ export function ViewerLiveScreen() {
   const layout = useLayoutName(view);
   const needsPanel = fault !== null || sheet !== null;
   const hasSidePanel = layout === 'landscape' && needsPanel;
+  const hasRail = layout === 'landscape' && !needsPanel;
+  const alertCount = useAppSelector(selectLiveAlertCount);
   const isUpright = layout === 'portrait' || layout === 'fullScreen';
   const portrait = getPortraitLayout({
     screen,
     padding,
     aspectRatio,
     isPanelExpanded: needsPanel || isLargeText,
+    sheetAlertCount: sheet === null ? 0 : alertCount,
   });
-  const { areControlsVisible, showControls } = useAutoHide(
-    layout === 'landscape' && !needsPanel && !isTalkPressed,
-  );
+  const { areControlsVisible, showControls } = useAutoHide(hasRail && !isTalkPressed && alertCount === 0);
   useRotation();
 
   return (
     <View style={[styles.screen, fault !== null && styles.faultScreen]}>
-      {isUpright && (
-        <View style={[styles.header, { paddingTop: padding.top }]}>
-          <StatusPill />
-          <Pill label="End" color="text" onPress={() => setSheet('end')} />
-        </View>
-      )}
+      {isUpright && <LiveHeader onEnd={() => setSheet('end')} />}
       <View aria-hidden={layout === 'dim'} style={[layoutStyles.fill, hasSidePanel && styles.sideBySide]}>
         <View
           style={[
@@ -100,7 +108,7 @@ export function ViewerLiveScreen() {
               areControlsVisible={areControlsVisible}
               hasSidePanel={hasSidePanel}
               onInteraction={showControls}
-              onOpenSheet={setSheet}
+              onEnd={() => setSheet('end')}
             />
           )}
           {layout === 'pictureInPicture' && <PictureInPictureBadge />}
@@ -114,11 +122,27 @@ export function ViewerLiveScreen() {
             onSheetChange={setSheet}
           />
         )}
-        {(layout === 'fullScreen' || layout === 'landscape') && !needsPanel && (
+        {layout === 'fullScreen' && (
           <LiveAlerts
             isCompact
             style={[layoutStyles.column, styles.alerts, { paddingBottom: padding.bottom }]}
           />
+        )}
+        {hasRail && (
+          <>
+            <LiveAlerts
+              isCompact
+              style={[
+                styles.alerts,
+                {
+                  paddingBottom: padding.bottom,
+                  paddingLeft: Math.max(insets.left, spacing.sm),
+                  paddingRight: insets.right + CONTROL_RAIL_WIDTH,
+                },
+              ]}
+            />
+            <ControlRail isVisible={areControlsVisible} onInteraction={showControls} onOpenSheet={setSheet} />
+          </>
         )}
       </View>
       {layout === 'dim' && <DimView />}
@@ -133,7 +157,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     justifyContent: 'space-between',
     gap: spacing.xxs,
-    paddingHorizontal: sizes.screenMargin,
+
     paddingBottom: spacing.sm,
   },
   sideBySide: { flexDirection: 'row' },

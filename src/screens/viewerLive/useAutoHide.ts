@@ -1,9 +1,24 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { useServices } from '../../services/ServicesContext';
+import { durationsMs } from '../../ui/tokens';
 
 const HIDE_DELAY_MS = 5_000;
+const FADE_TRANSITION = {
+  transitionProperty: 'opacity',
+  transitionDuration: durationsMs.transition,
+} as const;
+
+const styles = StyleSheet.create({
+  visible: { opacity: 1, pointerEvents: 'auto' },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+});
+
+/** Returns the style that fades an `Animated.View` of controls. Hidden controls take no touches. */
+export function getVisibilityStyle(isVisible: boolean) {
+  return [FADE_TRANSITION, isVisible ? styles.visible : styles.hidden];
+}
 
 function useIsScreenReaderEnabled(): boolean {
   const [isEnabled, setIsEnabled] = useState(false);
