@@ -23,7 +23,10 @@ export function createCleanupScope(): CleanupScope {
   }
 
   return {
-    add: (cleanup) => (isDisposed ? cleanup() : void cleanups.push(cleanup)),
+    add(cleanup) {
+      if (isDisposed) cleanup();
+      else cleanups.push(cleanup);
+    },
     dispose,
     isDisposed: () => isDisposed,
   };

@@ -23,6 +23,19 @@ export interface StoreApi {
   subscribe(listener: () => void): Unsubscribe;
 }
 
+/**
+ * Redux skips the remaining listeners when one throws, and the app keeps running. An error in one effect
+ * would then prevent the alarm or the cleanup in another.
+ */
+function callListener<Value>(listener: (value: Value) => void, value: Value): void {
+  try {
+    listener(value);
+  } catch (error) {
+    // eslint-disable-next-line no-console -- Rethrowing would abort the code that dispatched the action.
+    console.error('A store listener failed', error);
+  }
+}
+
 /** Calls `listener` whenever the identity of the selected value changes. */
 export function subscribeToState<Value>(
   store: StoreApi,
@@ -37,7 +50,7 @@ export function subscribeToState<Value>(
     const value = selectValue(store.getState());
     if (Object.is(value, previousValue)) return;
     previousValue = value;
-    listener(value);
+    callListener(listener, value);
   });
   return () => {
     isSubscribed = false;
@@ -52,7 +65,7 @@ export function observeState<Value>(
   listener: (value: Value) => void,
 ): Unsubscribe {
   const unsubscribe = subscribeToState(store, selectValue, listener);
-  listener(selectValue(store.getState()));
+  callListener(listener, selectValue(store.getState()));
   return unsubscribe;
 }
 

@@ -67,6 +67,10 @@ export function createPeer({ webRtc, name, key, sendSignal, onDecryptFailure, on
     if (!isClosed) onError();
   }
 
+  function reportDecryptFailure(): void {
+    if (!isClosed) onDecryptFailure();
+  }
+
   connection.addEventListener('icecandidate', ({ candidate }) => {
     if (candidate !== null) unsentCandidates.push(candidate);
     sendCandidates();
@@ -85,7 +89,7 @@ export function createPeer({ webRtc, name, key, sendSignal, onDecryptFailure, on
     },
     async attachCryptor(attach) {
       if (isClosed) throw new Error(`Peer connection ${name} is closed and its key is zeroed`);
-      const cryptor = await attach({ connection, key, onFailure: () => isClosed || onDecryptFailure() });
+      const cryptor = await attach({ connection, key, onFailure: reportDecryptFailure });
       if (isClosed) cryptor.dispose();
       else cryptors.push(cryptor);
     },
@@ -109,10 +113,10 @@ export function createPeer({ webRtc, name, key, sendSignal, onDecryptFailure, on
     isClosed: () => isClosed,
     close() {
       isClosed = true;
-      // The connection closes first: a sender without its cryptor would transmit plaintext frames.
+      key.fill(0);
+      // The connection closes before its cryptors: a sender without one would transmit plaintext frames.
       connection.close();
       for (const cryptor of cryptors.splice(0)) cryptor.dispose();
-      key.fill(0);
     },
   };
 }

@@ -26,8 +26,8 @@ export function startFaultAlarm(store: StoreApi, services: Services, scope: Clea
   const { alertOutput, clock, notifications } = services;
 
   function repeatAction(actionScope: CleanupScope, intervalMs: number, action: () => void): void {
-    action();
     actionScope.add(clock.setInterval(action, intervalMs));
+    action();
   }
 
   function announceFault({ id, title, body }: Fault, faultScope: CleanupScope): void {
@@ -61,8 +61,8 @@ export function startFaultAlarm(store: StoreApi, services: Services, scope: Clea
 
   scope.add(
     runWhile(store, selectIsAlarmAudible, (alarmScope) => {
-      alertOutput.startAlarm();
       alarmScope.add(() => alertOutput.stopAlarm());
+      alertOutput.startAlarm();
     }),
   );
   scope.add(

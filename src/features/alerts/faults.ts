@@ -34,14 +34,20 @@ const selectEndFaults = createSelector(
   ],
 );
 
+function selectIsCryDetectorUnavailable({ session, viewer, camera }: RootState): boolean {
+  if (!session.detectors.cry) return false;
+  return viewer.isDetectionStalled || camera.status.unavailableDetectors.includes('cry');
+}
+
 const selectMediaFaults = createSelector(
   [
     ({ device }: RootState) => device.hasAudioModeFailed,
     ({ viewer }: RootState) => viewer.audio === 'failed',
     ({ viewer }: RootState) => viewer.video === 'failed',
     ({ camera }: RootState) => camera.status,
+    selectIsCryDetectorUnavailable,
   ],
-  (hasAudioModeFailed, isAudioLost, isVideoLost, status): Fault[] => {
+  (hasAudioModeFailed, isAudioLost, isVideoLost, status, isCryDetectorUnavailable): Fault[] => {
     const cause = status.interruption === null ? null : INTERRUPTION_MESSAGES[status.interruption];
     const faults: Fault[] = [];
     if (hasAudioModeFailed) {
@@ -68,7 +74,7 @@ const selectMediaFaults = createSelector(
         body: cause ?? 'Video stopped arriving from the Camera.',
       });
     }
-    if (status.unavailableDetectors.includes('cry')) {
+    if (isCryDetectorUnavailable) {
       const body = 'The Camera can’t recognize crying right now. Keep listening.';
       faults.push({ id: 'cryDetectorUnavailable', title: 'Cry alerts are off', body });
     }

@@ -11,14 +11,19 @@ export function runPerOccurrence<Item extends { id: string }>(
 ): Unsubscribe {
   const scopesById = new Map<string, CleanupScope>();
 
+  /** Reads the store each time, because `start` and a scope's cleanups may dispatch. */
+  function isListed(id: string): boolean {
+    return selectItems(store.getState()).some((item) => item.id === id);
+  }
+
   function updateOccurrences(items: Item[]): void {
     for (const [id, scope] of scopesById) {
-      if (items.some((item) => item.id === id)) continue;
+      if (isListed(id)) continue;
       scopesById.delete(id);
       scope.dispose();
     }
     for (const item of items) {
-      if (scopesById.has(item.id)) continue;
+      if (scopesById.has(item.id) || !isListed(item.id)) continue;
       const scope = createCleanupScope();
       scopesById.set(item.id, scope);
       start(item, scope);
@@ -28,6 +33,6 @@ export function runPerOccurrence<Item extends { id: string }>(
   const unsubscribe = observeState(store, selectItems, updateOccurrences);
   return () => {
     unsubscribe();
-    updateOccurrences([]);
+    for (const scope of scopesById.values()) scope.dispose();
   };
 }

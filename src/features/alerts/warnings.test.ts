@@ -57,6 +57,18 @@ test('a hot Camera is announced and lowers its frame rate', async () => {
   expect(videoTransceiver?.encoding.maxFramerate).toBe(8);
 });
 
+test('a further unavailable detector is shown after the first warning was dismissed', async () => {
+  const devices = createIdleDevices();
+  devices.camera.services.classifiers.setFault('image', 'loadError');
+  const { camera, viewer, clock } = await createLiveSession({}, devices);
+  viewer.dispatch(warningDismissed(viewer.select(selectVisibleWarning)!.id));
+
+  camera.services.captureTap.setFrameSource(() => null);
+  await clock.advanceTime(20_000);
+
+  expect(viewer.select(selectVisibleWarning)?.body).toMatch(/^Motion, People, Empty frame\./);
+});
+
 test('a low Viewer battery is announced', async () => {
   const session = await createLiveSession();
 

@@ -56,7 +56,11 @@ function listCameraWarnings({
   const labels = unavailableDetectors.filter((name) => name !== 'cry').map((name) => DETECTOR_LABELS[name]);
   if (labels.length > 0) {
     const body = `${labels.join(', ')}. The other alerts still work.`;
-    warnings.push({ id: 'detectorsUnavailable', title: 'Some alerts are unavailable', body });
+    warnings.push({
+      id: `detectorsUnavailable-${labels.join()}`,
+      title: 'Some alerts are unavailable',
+      body,
+    });
   }
   return warnings;
 }

@@ -36,9 +36,10 @@ export function startWatchdogNotification(store: StoreApi, services: Services, s
   notifications.cancel(NOTIFICATION_ID);
   scope.add(
     runWhile(store, selectIsProcessRequired, (requiredScope) => {
-      requiredScope.add(
-        () => selectIsProcessRequired(store.getState()) || notifications.cancel(NOTIFICATION_ID),
-      );
+      requiredScope.add(() => {
+        // The condition still holds when the app itself is disposed, which is what the notification reports.
+        if (!selectIsProcessRequired(store.getState())) notifications.cancel(NOTIFICATION_ID);
+      });
       requiredScope.add(observeState(store, ({ session }) => session.isPaused, postponeNotification));
       requiredScope.add(clock.setInterval(postponeNotification, POSTPONE_INTERVAL_MS));
     }),

@@ -21,13 +21,13 @@ function selectActiveRole(state: RootState): 'camera' | 'viewer' | null {
   return step === 'requestingPermissions' || step === 'permissionDenied' ? null : state.session.role;
 }
 
-export function selectAudioMode(state: RootState): AudioMode {
+function selectAudioMode(state: RootState): AudioMode {
   const role = selectActiveRole(state);
   if (role === 'viewer' && state.viewer.isTalkPressed) return 'viewerTalk';
   return role ?? (selectIsPlaybackRequested(state) ? 'sleepSounds' : 'idle');
 }
 
-export function selectBackgroundActivity(state: RootState): BackgroundActivity {
+function selectBackgroundActivity(state: RootState): BackgroundActivity {
   const role = selectActiveRole(state);
   if (role === 'viewer' && state.session.state === 'waiting') return 'none';
   return role ?? (selectIsPlaybackRequested(state) ? 'sleepSounds' : 'none');

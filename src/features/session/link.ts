@@ -26,16 +26,17 @@ interface LinkOptions<Incoming> {
   onEnd(reason: EndReason): void;
 }
 
-/** The control connection of one session across all of its TCP connections. Both roles use it. */
-export interface Link<Outgoing, Incoming> {
+/**
+ * The control connection of one session across all of its TCP connections. Both roles use it. Disposing its
+ * scope tells the peer that the session has ended or, before Start, that the pairing is cancelled.
+ */
+interface Link<Outgoing, Incoming> {
   /** Replaces the current channel. */
   attachChannel(channel: ControlChannel<Outgoing>): ChannelHandlers<Incoming>;
   /** Records proof that the link works in both directions, and restarts `LINK_TIMEOUT_MS`. */
   confirmLink(): void;
   /** Drops the message while there is no channel. The sender repeats what matters after a reconnection. */
   send(message: Unsequenced<Outgoing>): void;
-  /** Tells the peer why the session ends, if there is a channel, and closes it. */
-  sendEnd(reason: WireEndReason): void;
 }
 
 export type CameraLink = Link<CameraMessage, ViewerMessage>;
@@ -45,10 +46,6 @@ export type ViewerLink = Link<ViewerMessage, CameraMessage>;
 function convertEndReason(reason: WireEndReason): EndReason {
   if (reason === 'user') return 'peerEnded';
   return reason === 'cancelled' || reason === 'alreadyPaired' ? 'lost' : reason;
-}
-
-export function convertToWireReason(reason: EndReason): WireEndReason {
-  return reason === 'peerEnded' ? 'user' : reason;
 }
 
 export function createLink<Outgoing extends ControlMessage, Incoming extends ControlMessage>(
@@ -70,8 +67,16 @@ export function createLink<Outgoing extends ControlMessage, Incoming extends Con
   }
 
   function closeChannel(finalMessage?: Outgoing): void {
-    channel?.close(finalMessage);
+    const closingChannel = channel;
     channel = null;
+    closingChannel?.close(finalMessage);
+  }
+
+  function closeLink(): void {
+    const { endReason } = store.getState().session;
+    // A session that is still started belongs to an app that is being disposed, which the peer sees as an outage.
+    if (endReason === 'peerEnded' || selectIsStarted(store.getState())) closeChannel();
+    else closeChannel(createMessage({ t: 'end', body: { reason: endReason ?? 'cancelled' } }));
   }
 
   function startOutageDeadline(fromMs: number): void {
@@ -98,7 +103,7 @@ export function createLink<Outgoing extends ControlMessage, Incoming extends Con
     else onPairingLost();
   }
 
-  scope.add(closeChannel);
+  scope.add(closeLink);
   scope.add(linkWatchdog.stop);
   scope.add(outageWatchdog.stop);
   scope.add(
@@ -131,6 +136,5 @@ export function createLink<Outgoing extends ControlMessage, Incoming extends Con
       if (store.getState().session.state === 'reconnecting') store.dispatch(linkRestored());
     },
     send: (message) => channel?.send(createMessage(message as Unsequenced<ControlMessage>)),
-    sendEnd: (reason) => closeChannel(createMessage({ t: 'end', body: { reason } })),
   };
 }

@@ -5,10 +5,12 @@ import { linkLost, sessionClosed, sessionEnded } from './sessionSlice';
 /** `awaited` is the time before the first media after a start, an outage or a requested pause. */
 export type Freshness = 'awaited' | 'fresh' | 'stale' | 'failed';
 
-export interface ViewerState {
+interface ViewerState {
   /** `paused` while the Viewer has asked the Camera not to send video. */
   video: Freshness | 'paused';
   audio: Freshness;
+  /** True while the link works and the Camera's audio analysis reports nothing. */
+  isDetectionStalled: boolean;
   isMuted: boolean;
   isDimmed: boolean;
   isTalkPressed: boolean;
@@ -18,6 +20,7 @@ export interface ViewerState {
 const initialState: ViewerState = {
   video: 'awaited',
   audio: 'awaited',
+  isDetectionStalled: false,
   isMuted: false,
   isDimmed: false,
   isTalkPressed: false,
@@ -33,6 +36,9 @@ export const viewerSlice = createSlice({
     },
     audioFreshnessChanged(viewer, { payload }: PayloadAction<Freshness>) {
       viewer.audio = payload;
+    },
+    detectionStallChanged(viewer, { payload }: PayloadAction<boolean>) {
+      viewer.isDetectionStalled = payload;
     },
     muteChanged(viewer, { payload }: PayloadAction<boolean>) {
       viewer.isMuted = payload;
@@ -65,6 +71,7 @@ export const viewerSlice = createSlice({
 export const {
   videoFreshnessChanged,
   audioFreshnessChanged,
+  detectionStallChanged,
   muteChanged,
   dimChanged,
   talkPressed,

@@ -8,7 +8,7 @@ import { pairingStepChanged } from '../pairingSlice';
 import { obtainPermissions } from '../permissions';
 import type { SessionContext } from '../sessionContext';
 import { sessionEnded, type EndReason } from '../sessionSlice';
-import { startCameraPairing, type CameraPairing } from './cameraPairing';
+import { startCameraPairing } from './cameraPairing';
 import { createCaptureControl, type CaptureControl } from './captureControl';
 
 /** Takes the Camera from its permissions to the end of one session. */
@@ -16,10 +16,8 @@ export function createCameraController(context: SessionContext): CameraControlle
   const { store, services, controllers } = context;
   const scope = createCleanupScope();
   let captureControl: CaptureControl | null = null;
-  let pairing: CameraPairing | null = null;
 
   function finishSession(reason: EndReason): void {
-    pairing?.sendEnd(reason);
     store.dispatch(sessionEnded(reason));
     scope.dispose();
   }
@@ -30,8 +28,10 @@ export function createCameraController(context: SessionContext): CameraControlle
     const capture = await openRoomCapture(services.webRtc, facingMode).catch(() => null);
     if (capture !== null) scope.add(() => services.webRtc.releaseStream(capture));
     if (scope.isDisposed()) return;
-    if (capture === null)
-      return void store.dispatch(pairingStepChanged({ step: 'failed', cause: 'capture' }));
+    if (capture === null) {
+      store.dispatch(pairingStepChanged({ step: 'failed', cause: 'capture' }));
+      return;
+    }
 
     controllers.videoStream.setValue(capture);
     scope.add(() => controllers.videoStream.setValue(null));
@@ -42,7 +42,7 @@ export function createCameraController(context: SessionContext): CameraControlle
     );
     pollBattery(services, scope, (battery) => store.dispatch(cameraStatusChanged({ battery })));
     captureControl = createCaptureControl(context, scope, capture);
-    pairing = startCameraPairing(context, scope, { capture, captureControl, onEnd: finishSession });
+    startCameraPairing(context, scope, { capture, captureControl, onEnd: finishSession });
   }
 
   void obtainPermissions(context, scope, 'camera', () => void startCapture());

@@ -16,10 +16,6 @@ interface CameraPairingOptions {
   onEnd(reason: EndReason): void;
 }
 
-export interface CameraPairing {
-  sendEnd(reason: EndReason): void;
-}
-
 type AvailableInterface = Extract<InterfaceSelection, { status: 'available' }>;
 
 /** Listens on the local interface and offers a session by QR code, renewing both until a Viewer starts it. */
@@ -27,7 +23,7 @@ export function startCameraPairing(
   context: SessionContext,
   scope: CleanupScope,
   { capture, captureControl, onEnd }: CameraPairingOptions,
-): CameraPairing {
+): void {
   const { store, services, controllers } = context;
   const { background, clock, crypto, localNetwork } = services;
   let listenerScope = createCleanupScope();
@@ -143,8 +139,10 @@ export function startCameraPairing(
       if (!isWaiting()) reopenListener();
     }),
   );
-  scope.add(background.visibility.subscribe((visibility) => visibility === 'foreground' && reopenListener()));
+  scope.add(
+    background.visibility.subscribe((visibility) => {
+      if (visibility === 'foreground') reopenListener();
+    }),
+  );
   followNetwork();
-
-  return { sendEnd: (reason) => session?.sendEnd(reason) };
 }

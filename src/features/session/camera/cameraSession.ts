@@ -16,7 +16,7 @@ import { selectIsUnlocked } from '../../entitlement/entitlementSlice';
 import type { RootState } from '../../rootReducer';
 import { selectImportedTracks } from '../../sounds/soundsSlice';
 import { observeState } from '../../store';
-import { convertToWireReason, createLink } from '../link';
+import { createLink } from '../link';
 import type { SessionContext } from '../sessionContext';
 import {
   pauseChanged,
@@ -47,7 +47,6 @@ interface CameraSessionOptions {
 /** The Camera's side of the session that one QR code offers. */
 export interface CameraSession {
   acceptViewer(channel: ControlChannel<CameraMessage>, hello: ViewerHello): ChannelHandlers<ViewerMessage>;
-  sendEnd(reason: EndReason): void;
 }
 
 function selectLibrary(state: RootState): CameraHello {
@@ -80,7 +79,9 @@ export function createCameraSession(
     onPrepared,
     onDecryptFailure: () => onEnd('decryptFail'),
     // After Start the Viewer notices missing media, raises the fault and requests ICE restarts.
-    onError: () => selectIsStarted(store.getState()) || onPairingLost(),
+    onError() {
+      if (!selectIsStarted(store.getState())) onPairingLost();
+    },
   });
   scope.add(streamPeer.close);
   // An Android camera may not support the lower capture rate, so the encoder is limited too.
@@ -100,7 +101,6 @@ export function createCameraSession(
   });
   const soothePlayer = createSoothePlayer(context, scope);
   const statusPublisher = createStatusPublisher(context, scope, link);
-  scope.add(() => selectIsStarted(store.getState()) || link.sendEnd('cancelled'));
 
   function startSession(request: StartRequest): void {
     if (selectSessionState(store.getState()) !== 'paired') return;
@@ -150,6 +150,5 @@ export function createCameraSession(
       talk.setRoute(channel);
       return handlers;
     },
-    sendEnd: (reason) => link.sendEnd(convertToWireReason(reason)),
   };
 }

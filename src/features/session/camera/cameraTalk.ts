@@ -57,13 +57,6 @@ export function createCameraTalk(
     return newPeer;
   }
 
-  function setActive(isActive: boolean): void {
-    captureTap.setMicrophoneMuted(isActive);
-    peer?.setVolume(isActive ? 1 : 0);
-    store.dispatch(setPlaybackDucked(isActive));
-    onActiveChange(isActive);
-  }
-
   /** Reports speech as audible only while its packets arrive. */
   function watchPackets(watchScope: CleanupScope): void {
     const reportAudible = (isTalkAudible: boolean) => store.dispatch(cameraStatusChanged({ isTalkAudible }));
@@ -88,15 +81,23 @@ export function createCameraTalk(
 
   function beginPress(): void {
     pressScope = createCleanupScope();
-    setActive(true);
-    pressScope.add(() => setActive(false));
+    // Each cleanup is registered before its change, so that a call that throws cannot leave the room muted.
+    pressScope.add(() => onActiveChange(false));
+    onActiveChange(true);
+    pressScope.add(() => store.dispatch(setPlaybackDucked(false)));
+    store.dispatch(setPlaybackDucked(true));
+    pressScope.add(() => captureTap.setMicrophoneMuted(false));
+    captureTap.setMicrophoneMuted(true);
+    pressScope.add(() => peer?.setVolume(0));
+    peer?.setVolume(1);
     watchPackets(pressScope);
   }
 
   function endPress(): void {
     releaseWatchdog.stop();
-    pressScope?.dispose();
+    const endedScope = pressScope;
     pressScope = null;
+    endedScope?.dispose();
   }
 
   scope.add(endPress);
@@ -111,8 +112,8 @@ export function createCameraTalk(
       peer.handleSignal(signal);
     },
     setPressed(isPressed) {
+      releaseWatchdog.restart(isPressed ? PRESS_TIMEOUT_MS : RELEASE_DELAY_MS);
       if (isPressed && pressScope === null) beginPress();
-      if (pressScope !== null) releaseWatchdog.restart(isPressed ? PRESS_TIMEOUT_MS : RELEASE_DELAY_MS);
     },
   };
 }

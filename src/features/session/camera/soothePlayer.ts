@@ -20,7 +20,9 @@ export function createSoothePlayer({ store }: SessionContext, scope: CleanupScop
   scope.add(
     observeState(store, selectPlayback, (playback) => store.dispatch(cameraPlaybackChanged(playback))),
   );
-  scope.add(() => store.getState().session.startedAt !== null && store.dispatch(fadeOutPlayback()));
+  scope.add(() => {
+    if (store.getState().session.startedAt !== null) store.dispatch(fadeOutPlayback());
+  });
 
   function playRequestedTrack(trackId: string, isViewerUnlocked: boolean): void {
     const isBundled = BUNDLED_TRACKS.some(({ id }) => id === trackId);

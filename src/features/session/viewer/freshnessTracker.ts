@@ -3,7 +3,7 @@ import { createWatchdog } from '../../watchdog';
 import type { Freshness } from '../viewerSlice';
 
 /** Time without new media after which it is no longer fresh. */
-export const STALE_TIMEOUT_MS = 2_000;
+const STALE_TIMEOUT_MS = 2_000;
 
 export interface FreshnessTracker {
   /** Enters `awaited`, and `failed` unless media arrives within the failure timeout. */

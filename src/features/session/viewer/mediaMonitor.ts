@@ -14,7 +14,7 @@ const POLL_INTERVAL_MS = 250;
 const RESTART_INTERVAL_MS = 3_000;
 
 export interface MediaMonitor {
-  /** Gives media its full timeouts, so that the end of an outage does not raise a second fault. */
+  /** Gives media its full timeouts, so that the end of an outage or a pause does not raise a second fault. */
   awaitMedia(): void;
   setVideoExpected(isExpected: boolean): void;
 }
@@ -47,8 +47,9 @@ export function startMediaMonitor(
     video.addSample(counters.decodedFrameCount);
     audio.addSample(counters.audioPacketCount);
     const { video: videoFreshness, audio: audioFreshness } = selectViewer(store.getState());
-    if (videoFreshness === 'fresh' || audioFreshness === 'fresh')
+    if (videoFreshness === 'fresh' || audioFreshness === 'fresh') {
       restartWatchdog.restart(RESTART_INTERVAL_MS);
+    }
   }
 
   function requestRestart(): void {

@@ -44,8 +44,9 @@ export function startSoundHistory({ store, services }: SessionContext, scope: Cl
       peakLevel = Math.max(peakLevel ?? 0, level);
       const { soundLevel, device } = store.getState();
       // Nobody sees the meter in the background, so the store is spared five actions a second.
-      if (device.visibility === 'foreground' && level !== soundLevel.level)
+      if (device.visibility === 'foreground' && level !== soundLevel.level) {
         store.dispatch(soundLevelReceived(level));
+      }
     },
   };
 }

@@ -49,7 +49,6 @@ export function createViewerController(context: SessionContext): ViewerControlle
   }
 
   function finishSession(reason: EndReason): void {
-    session?.sendEnd(reason);
     // The alarm starts on this action. iOS may suspend the app once the peer connection is closed.
     store.dispatch(sessionEnded(reason));
     scope.dispose();
@@ -68,7 +67,9 @@ export function createViewerController(context: SessionContext): ViewerControlle
     sessionScope.add(timerScope.dispose);
     const isLikelyExpired = () => isPastExpiry && !hasReachedCamera;
     timerScope.add(
-      clock.setTimeout(() => isLikelyExpired() && showScanner('expired'), EXPIRY_NOTICE_DELAY_MS),
+      clock.setTimeout(() => {
+        if (isLikelyExpired()) showScanner('expired');
+      }, EXPIRY_NOTICE_DELAY_MS),
     );
     timerScope.add(
       clock.setTimeout(() => failPairing(isLikelyExpired() ? 'expired' : 'blocked'), CONNECT_TIMEOUT_MS),
@@ -109,8 +110,11 @@ export function createViewerController(context: SessionContext): ViewerControlle
     if (!isScanning || selectSessionState(store.getState()) !== 'waiting' || text === lastScannedText) return;
 
     const result = parsePairingPayload(text);
-    // Another code that passes through the frame must not disturb an attempt.
-    if (!result.ok) return session === null ? showScanner(result.reason) : undefined;
+    if (!result.ok) {
+      // Another code that passes through the frame must not disturb an attempt.
+      if (session === null) showScanner(result.reason);
+      return;
+    }
     // Without Wi-Fi, a private address could be routed over cellular or a VPN.
     const network = selectLocalInterface(localNetwork.interfaces.getValue());
     if (network.status !== 'available') return failPairing(network.status);

@@ -18,6 +18,12 @@ export function sampleViewerDevice({ store, services }: SessionContext, scope: C
   pollBattery(services, scope, (battery) => store.dispatch(deviceChanged({ battery })));
 }
 
+interface InterruptionOptions {
+  link: ViewerLink;
+  /** Called just before a pause ends in the store. */
+  onResume(): void;
+}
+
 export interface InterruptionFollower {
   notifyLinkConfirmed(): void;
 }
@@ -29,7 +35,7 @@ export interface InterruptionFollower {
 export function followAudioInterruptions(
   { store, services }: SessionContext,
   scope: CleanupScope,
-  link: ViewerLink,
+  { link, onResume }: InterruptionOptions,
 ): InterruptionFollower {
   const { isInterrupted } = services.audioSession;
   const resumeWatchdog = createWatchdog(services.clock, () => setPaused(false));
@@ -39,6 +45,7 @@ export function followAudioInterruptions(
     resumeWatchdog.stop();
     if (isPaused === store.getState().session.isPaused) return;
     link.send({ t: 'configure', body: { paused: isPaused } });
+    if (!isPaused) onResume();
     store.dispatch(pauseChanged(isPaused));
   }
 

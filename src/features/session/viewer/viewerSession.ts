@@ -14,11 +14,12 @@ import { selectIsUnlocked } from '../../entitlement/entitlementSlice';
 import { selectSettings } from '../../settings/settingsSlice';
 import { createWatchdog } from '../../watchdog';
 import { cameraLibraryReceived, cameraStatusChanged, selectCameraStatus } from '../cameraStatusSlice';
-import { convertToWireReason, createLink } from '../link';
+import { createLink } from '../link';
 import { momentReceived } from '../momentsSlice';
 import type { SessionContext } from '../sessionContext';
-import { selectIsStarted, sessionStarted, timeLimitApproached, type EndReason } from '../sessionSlice';
+import { selectSessionState, sessionStarted, timeLimitApproached, type EndReason } from '../sessionSlice';
 import { PING_INTERVAL_MS, SESSION_TIME_LIMIT_MS, TIME_LIMIT_NOTICE_MS } from '../timeouts';
+import { startDetectionMonitor } from './detectionMonitor';
 import { startSoundHistory, type SoundHistory } from './soundHistory';
 import { createViewerConnector } from './viewerConnector';
 import { followAudioInterruptions, sampleViewerDevice } from './viewerDevice';
@@ -44,7 +45,6 @@ export interface ViewerSession {
   startMonitoring(): void;
   requestSoothe(request: SootheRequest): void;
   flipCamera(): void;
-  sendEnd(reason: EndReason): void;
 }
 
 export function createViewerSession(
@@ -89,17 +89,18 @@ export function createViewerSession(
     onDecryptFailure,
   });
   const talk = createViewerTalk(context, scope, { credentials, link, onDecryptFailure });
-  const interruptions = followAudioInterruptions(context, scope, link);
+  const interruptions = followAudioInterruptions(context, scope, { link, onResume: stream.awaitMedia });
+  const detectionMonitor = startDetectionMonitor(context, scope);
   const missedPongWatchdog = createWatchdog(clock, connector.start);
   scope.add(missedPongWatchdog.stop);
   scope.add(clock.setInterval(() => link.send({ t: 'ping', body: {} }), PING_INTERVAL_MS));
-  scope.add(() => selectIsStarted(store.getState()) || link.sendEnd('cancelled'));
   sampleViewerDevice(context, scope);
   connector.start();
 
-  function confirmLink(): void {
+  function handlePong(): void {
     connector.stop();
     missedPongWatchdog.restart(MISSED_PONG_TIMEOUT_MS);
+    if (selectSessionState(store.getState()) === 'reconnecting') stream.awaitMedia();
     link.confirmLink();
     interruptions.notifyLinkConfirmed();
   }
@@ -128,26 +129,33 @@ export function createViewerSession(
     link.send({ t: 'configure', body: { paused: store.getState().session.isPaused } });
     stream.handleConnection(channel);
     talk.handleConnection(channel);
-    confirmLink();
+    // Only a pong confirms a reconnection: connections that fail right after `hello` deliver no Moment.
+    link.send({ t: 'ping', body: {} });
+    missedPongWatchdog.restart(MISSED_PONG_TIMEOUT_MS);
+    if (selectSessionState(store.getState()) === 'waiting') link.confirmLink();
     return handlers;
   }
 
   function applyStatus({ audioLevel, ...changes }: StatusUpdate): void {
-    if (audioLevel !== undefined) soundHistory?.addLevel(audioLevel);
+    if (audioLevel !== undefined) {
+      detectionMonitor.notifyLevelReceived();
+      soundHistory?.addLevel(audioLevel);
+    }
     if (Object.keys(changes).length > 0) store.dispatch(cameraStatusChanged(changes));
   }
 
   function handleMessage(message: CameraMessage): void {
     switch (message.t) {
       case 'pong':
-        return confirmLink();
+        return handlePong();
       case 'status':
         return applyStatus(message.body);
       case 'moment':
         // The old connection may deliver a Moment after the `hello` of the new one has asked for it again.
         if (message.seq <= lastMomentSeq) return;
         lastMomentSeq = message.seq;
-        return void store.dispatch(momentReceived(message.body));
+        store.dispatch(momentReceived(message.body));
+        return;
       case 'signal':
         return (message.body.connection === 'stream' ? stream : talk).handleSignal(message.body);
       case 'hello':
@@ -173,6 +181,5 @@ export function createViewerSession(
       const { facingMode } = selectCameraStatus(store.getState());
       link.send({ t: 'configure', body: { facingMode: facingMode === 'user' ? 'environment' : 'user' } });
     },
-    sendEnd: (reason) => link.sendEnd(convertToWireReason(reason)),
   };
 }

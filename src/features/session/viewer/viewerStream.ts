@@ -10,7 +10,7 @@ import { observeState, runWhile } from '../../store';
 import { createWatchdog } from '../../watchdog';
 import type { ViewerLink } from '../link';
 import type { SessionContext } from '../sessionContext';
-import { selectIsStarted, selectSessionState } from '../sessionSlice';
+import { selectIsStarted } from '../sessionSlice';
 import { startMediaMonitor, type MediaMonitor } from './mediaMonitor';
 
 /** Picture-in-picture is reported just after the app leaves the foreground. The delay spans that gap. */
@@ -28,8 +28,9 @@ interface ViewerStreamOptions {
 }
 
 export interface ViewerStream {
-  /** Call for each control connection, before the link is confirmed. */
   handleConnection(route: Route): void;
+  /** Gives missing media its full timeouts. Call before an outage or a pause ends in the store. */
+  awaitMedia(): void;
   handleSignal(signal: Signal): void;
 }
 
@@ -105,9 +106,10 @@ export function createViewerStream(
 
   scope.add(videoPauseTimer.stop);
   scope.add(
-    observeState(store, selectIsVideoVisible, (isVisible) =>
-      isVisible ? setVideoEnabled(true) : videoPauseTimer.restart(VIDEO_PAUSE_DELAY_MS),
-    ),
+    observeState(store, selectIsVideoVisible, (isVisible) => {
+      if (isVisible) setVideoEnabled(true);
+      else videoPauseTimer.restart(VIDEO_PAUSE_DELAY_MS);
+    }),
   );
   scope.add(runWhile(store, selectIsStreamAudible, fadeInAudio));
 
@@ -115,8 +117,8 @@ export function createViewerStream(
     handleConnection(route) {
       peer.setRoute(route);
       link.send({ t: 'configure', body: { videoEnabled: isVideoEnabled } });
-      if (selectSessionState(store.getState()) === 'reconnecting') monitor?.awaitMedia();
     },
+    awaitMedia: () => monitor?.awaitMedia(),
     handleSignal: peer.handleSignal,
   };
 }

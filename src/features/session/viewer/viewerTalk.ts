@@ -49,8 +49,10 @@ export function createViewerTalk(
     if (selectPermissions(store.getState()).microphone !== 'granted') {
       await store.dispatch(requestPermission('microphone'));
     }
-    if (selectPermissions(store.getState()).microphone !== 'granted')
-      return void store.dispatch(talkReleased());
+    if (selectPermissions(store.getState()).microphone !== 'granted') {
+      store.dispatch(talkReleased());
+      return;
+    }
     if (!isPressed()) return;
 
     const capture = await openTalkCapture(webRtc);
@@ -86,13 +88,13 @@ export function createViewerTalk(
     const sendPress = (active: boolean) => link.send({ t: 'ptt', body: { active } });
     const releasePress = () => store.dispatch(talkReleased());
 
-    sendPress(true);
-    startSending();
     pressScope.add(() => sendPress(false));
     pressScope.add(() => peer?.configureEncoding('audio', { active: false }));
     pressScope.add(clock.setInterval(() => sendPress(true), TALK_REPEAT_INTERVAL_MS));
     pressScope.add(clock.setTimeout(releasePress, MAX_PRESS_DURATION_MS));
     pressScope.add(subscribeToState(store, selectIsForeground, releasePress));
+    sendPress(true);
+    startSending();
   }
 
   scope.add(runWhile(store, ({ viewer }) => viewer.isTalkPressed, handlePress));
