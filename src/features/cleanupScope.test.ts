@@ -13,13 +13,16 @@ test('runs cleanups in reverse order', () => {
 
 test('runs the remaining cleanups when one throws', () => {
   const scope = createCleanupScope();
+  const logError = jest.spyOn(console, 'error').mockImplementation();
   const wipeKey = jest.fn();
   scope.add(wipeKey);
   scope.add(() => {
     throw new Error('cleanup failed');
   });
 
-  expect(scope.dispose).toThrow('cleanup failed');
+  scope.dispose();
+
+  expect(logError).toHaveBeenCalledWith(expect.any(String), new Error('cleanup failed'));
   expect(wipeKey).toHaveBeenCalledTimes(1);
 });
 

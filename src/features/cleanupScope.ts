@@ -1,10 +1,11 @@
 import type { Unsubscribe } from '../services/observable';
+import { callIsolated } from './isolatedCall';
 
 /** Collects the timers, listeners and resources of one object, so that one call releases them all. */
 export interface CleanupScope {
   /** On a disposed scope `cleanup` runs at once, which releases the result of late asynchronous work. */
   add(cleanup: Unsubscribe): void;
-  /** Runs the cleanups in reverse order. One that throws does not stop the others. */
+  /** Runs the cleanups in reverse order. One that throws stops neither the others nor the caller. */
   dispose(): void;
   isDisposed(): boolean;
 }
@@ -15,11 +16,7 @@ export function createCleanupScope(): CleanupScope {
 
   function dispose(): void {
     isDisposed = true;
-    try {
-      cleanups.pop()?.();
-    } finally {
-      if (cleanups.length > 0) dispose();
-    }
+    for (const cleanup of cleanups.splice(0).reverse()) callIsolated(cleanup);
   }
 
   return {

@@ -3,6 +3,7 @@ import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit
 import type { Unsubscribe } from '../services/observable';
 import type { Services } from '../services/services';
 import { createCleanupScope, type CleanupScope } from './cleanupScope';
+import { callIsolated } from './isolatedCall';
 import type { RootState } from './rootReducer';
 import type { SessionControllers } from './session/controllers';
 
@@ -23,20 +24,7 @@ export interface StoreApi {
   subscribe(listener: () => void): Unsubscribe;
 }
 
-/**
- * Redux skips the remaining listeners when one throws, and the app keeps running. An error in one effect
- * would then prevent the alarm or the cleanup in another.
- */
-function callListener<Value>(listener: (value: Value) => void, value: Value): void {
-  try {
-    listener(value);
-  } catch (error) {
-    // eslint-disable-next-line no-console -- Rethrowing would abort the code that dispatched the action.
-    console.error('A store listener failed', error);
-  }
-}
-
-/** Calls `listener` whenever the identity of the selected value changes. */
+/** Calls `listener` whenever the identity of the selected value changes. Its errors reach no other listener. */
 export function subscribeToState<Value>(
   store: StoreApi,
   selectValue: (state: RootState) => Value,
@@ -50,7 +38,7 @@ export function subscribeToState<Value>(
     const value = selectValue(store.getState());
     if (Object.is(value, previousValue)) return;
     previousValue = value;
-    callListener(listener, value);
+    callIsolated(() => listener(value));
   });
   return () => {
     isSubscribed = false;
@@ -65,7 +53,7 @@ export function observeState<Value>(
   listener: (value: Value) => void,
 ): Unsubscribe {
   const unsubscribe = subscribeToState(store, selectValue, listener);
-  callListener(listener, selectValue(store.getState()));
+  callIsolated(() => listener(selectValue(store.getState())));
   return unsubscribe;
 }
 

@@ -1,12 +1,13 @@
 import {
   createIdleDevices,
   createLiveSession,
+  createPairedSession,
   NO_DETECTORS,
   type TestSession,
 } from '../../../test/support/sessions';
 import { selectFaults } from '../alerts/faults';
 import { selectSummary } from '../summary/summarySlice';
-import { endSession } from './commands';
+import { endSession, startMonitoring } from './commands';
 import { selectMoments } from './momentsSlice';
 import { selectIsVideoFresh, selectLiveStatus } from './selectors';
 import { selectSession, selectSessionState } from './sessionSlice';
@@ -103,6 +104,16 @@ describe('a link that returns', () => {
     },
   );
 
+  test('before its media raises no second alarm', async () => {
+    const session = await createLiveSession(NO_DETECTORS);
+    session.network.setMediaBlocked(true);
+    await simulateOutage(session, 20_000);
+
+    await session.clock.advanceTime(3_000);
+
+    expect(session.viewer.select(selectFaults)).toEqual([]);
+  });
+
   test('is used as soon as Wi-Fi is switched on again', async () => {
     const { viewer, clock } = await createLiveSession();
     viewer.setWifiEnabled(false);
@@ -146,6 +157,21 @@ describe('a link that returns', () => {
 
     expect(session.viewer.select(selectSummary)?.gaps).toEqual([{ offsetSec: 3, durationSec: 20 }]);
   });
+});
+
+test('a Start without a connection reaches the Camera on the next one', async () => {
+  const devices = createIdleDevices();
+  const createConnection = jest.spyOn(devices.viewer.services.tcp, 'createConnection');
+  const { camera, viewer, clock } = await createPairedSession(devices);
+  viewer.host.setLinkUp(false);
+  createConnection.mock.results[0]?.value.destroy();
+  await clock.advanceTime(0);
+
+  viewer.dispatch(startMonitoring());
+  viewer.host.setLinkUp(true);
+  await clock.advanceTime(1_000);
+
+  expect(camera.select(selectSessionState)).toBe('live');
 });
 
 test('a Camera that returns to the foreground listens again on the same port', async () => {

@@ -11,7 +11,7 @@ import {
 import { silenceAlarm } from '../alerts/commands';
 import { selectWarnings } from '../alerts/warnings';
 import { refreshTrial, startTrial } from '../entitlement/trialCommands';
-import { closeSession, endSession, openViewerScan, pressTalk, scanCode } from './commands';
+import { closeSession, endSession, openViewerScan, pressTalk, scanCode, startMonitoring } from './commands';
 import { selectSessionRoute } from './selectors';
 import { selectSession, selectSessionState } from './sessionSlice';
 
@@ -111,6 +111,32 @@ describe('an end by the user', () => {
     expect(viewer.services.alertOutput.getVibrations()).toHaveLength(1);
     expect(viewer.services.notifications.getShown()).toEqual([]);
   });
+});
+
+test('a cancellation on the Camera that crosses Start is an end with lost and an alarm', async () => {
+  const { camera, viewer, clock } = await createPairedSession();
+
+  camera.dispatch(endSession());
+  viewer.dispatch(startMonitoring());
+  await clock.advanceTime(0);
+
+  expect(viewer.select(selectSession).endReason).toBe('lost');
+  expect(viewer.services.alertOutput.isAlarmPlaying()).toBe(true);
+});
+
+test.each(['camera', 'viewer'] as const)('the %s zeroes the pairing key at the end', async (role) => {
+  const devices = createIdleDevices();
+  const { services } = devices[role];
+  const hkdfSync = jest.fn(services.crypto.hkdfSync);
+  services.crypto = { ...services.crypto, hkdfSync };
+  const { viewer, clock } = await createLiveSession(NO_DETECTORS, devices);
+  // The first derivation is the stream's frame key, whose input is the pairing key.
+  const pairingKey = hkdfSync.mock.calls[0]?.[1] as Uint8Array;
+
+  viewer.dispatch(endSession());
+  await clock.advanceTime(0);
+
+  expect([...pairingKey]).toEqual(Array(32).fill(0));
 });
 
 describe('closeSession', () => {

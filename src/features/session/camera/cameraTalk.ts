@@ -95,9 +95,8 @@ export function createCameraTalk(
 
   function endPress(): void {
     releaseWatchdog.stop();
-    const endedScope = pressScope;
+    pressScope?.dispose();
     pressScope = null;
-    endedScope?.dispose();
   }
 
   scope.add(endPress);

@@ -170,11 +170,11 @@ export function createViewerSession(
       if (state !== 'paired') return;
       const startedAt = new Date(clock.getWallTimeMs()).toISOString();
       store.dispatch(sessionStarted({ startedAt, startedAtMs: clock.getMonotonicMs(), detectors }));
-      sendStart();
       soundHistory = startSoundHistory(context, scope);
       const noticeDelayMs = SESSION_TIME_LIMIT_MS - TIME_LIMIT_NOTICE_MS;
       scope.add(clock.setTimeout(() => store.dispatch(timeLimitApproached()), noticeDelayMs));
       scope.add(clock.setTimeout(() => onEnd('timeLimit'), SESSION_TIME_LIMIT_MS));
+      sendStart();
     },
     requestSoothe: (body) => link.send({ t: 'soothe', body }),
     flipCamera() {
