@@ -12,6 +12,11 @@ const SEED = 20_270_110;
 const SCHEDULE_COUNT = 1_000;
 const STEP_MS = 100;
 const MAX_MEDIA_AGE_MS = 2_500;
+const MAX_UNANNOUNCED_SILENCE_MS = 6_500;
+/** Faults that are over by this step leave time to reconnect within the 60 s outage timeout. */
+const LAST_RECOVERABLE_STEP = 550;
+/** These interrupt neither the link nor the Camera's capture. */
+const HARMLESS_FAULT_NAMES = ['viewerCall', 'viewerLocked', 'dim', 'talk', 'silence'];
 
 /** Each fault is switched on at its start and off after its duration. */
 const FAULTS: Record<string, (session: TestSession, isOn: boolean) => void> = {
@@ -31,7 +36,9 @@ const FAULTS: Record<string, (session: TestSession, isOn: boolean) => void> = {
     viewer.services.background.visibility.setValue(isOn ? 'locked' : 'foreground'),
   dim: ({ viewer }, isOn) => viewer.dispatch(dimChanged(isOn)),
   talk: ({ viewer }, isOn) => viewer.dispatch(isOn ? pressTalk() : talkReleased()),
-  silence: ({ viewer }) => viewer.select(selectSession).state !== 'ended' && viewer.dispatch(silenceAlarm()),
+  silence({ viewer }) {
+    if (viewer.select(selectSession).state !== 'ended') viewer.dispatch(silenceAlarm());
+  },
 };
 
 /** At most one of these ends a schedule. */
@@ -66,6 +73,14 @@ const scheduleArbitrary = fc.record({
 function createInvariantChecker({ viewer, clock }: TestSession) {
   const { webRtc, alertOutput, notifications } = viewer.services;
   const lastMedia = { audio: { count: -1, atMs: 0 }, video: { count: -1, atMs: 0 } };
+  let lastAwareAtMs = clock.getMonotonicMs();
+
+  /** True while the user has been told, or has chosen, that the room cannot be heard. */
+  function isUserAware() {
+    const { session, alerts, viewer: controls } = viewer.store.getState();
+    const isSilenced = alerts.silencedFaultIds.length > 0;
+    return alertOutput.isAlarmPlaying() || isSilenced || session.isPaused || controls.isTalkPressed;
+  }
 
   function getMediaAgeMs(kind: MediaKind) {
     const count = webRtc.getReceivedCount(kind);
@@ -83,7 +98,11 @@ function createInvariantChecker({ viewer, clock }: TestSession) {
       return `status is ${status} ${audioAgeMs} ms after the last audio packet`;
     }
     const { endReason } = viewer.select(selectSession);
-    if (endReason === null) return null;
+    if (endReason === null) {
+      if (isUserAware()) lastAwareAtMs = clock.getMonotonicMs();
+      const silenceMs = Math.min(audioAgeMs, clock.getMonotonicMs() - lastAwareAtMs);
+      return silenceMs > MAX_UNANNOUNCED_SILENCE_MS ? `no alarm after ${silenceMs} ms without audio` : null;
+    }
     const isNotified = notifications.getShown().some(({ title }) => title === 'Monitoring stopped');
     const isSoundCorrect = alertOutput.isAlarmPlaying() === (endReason !== 'peerEnded');
     const hasVibrated = alertOutput.getVibrations().includes('alarm');
@@ -122,6 +141,10 @@ test(`holds the monitoring invariants over ${SCHEDULE_COUNT} fault schedules wit
     }
 
     expect(isSettled()).toBe(true);
+    if (finalEvent === 'none' && lastFaultStep <= LAST_RECOVERABLE_STEP) expect(getOutcome()).toBe('live');
+    if (finalEvent === 'none' && faults.every(({ name }) => HARMLESS_FAULT_NAMES.includes(name))) {
+      expect(session.viewer.services.alertOutput.getVibrations()).not.toContain('alarm');
+    }
     outcomes.add(getOutcome());
   });
   await fc.assert(property, { seed: SEED, numRuns: SCHEDULE_COUNT, endOnFailure: true });
