@@ -15,6 +15,8 @@ const BLOCKED_ANDROID_PERMISSIONS = [
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.WRITE_EXTERNAL_STORAGE',
   'android.permission.WRITE_SETTINGS',
+  // From react-native-tcp-socket. With it, WebRTC would also ask Android to bring up the cellular network.
+  'android.permission.CHANGE_NETWORK_STATE',
   // Firebase Messaging and the install referrer, through expo-notifications.
   'com.google.android.c2dm.permission.RECEIVE',
   'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',

@@ -51,7 +51,6 @@ test('requests exactly these permissions after merging the manifests of the link
     'android.permission.ACCESS_NETWORK_STATE',
     'android.permission.ACCESS_WIFI_STATE',
     'android.permission.CAMERA',
-    'android.permission.CHANGE_NETWORK_STATE',
     'android.permission.FOREGROUND_SERVICE',
     'android.permission.FOREGROUND_SERVICE_CAMERA',
     'android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK',

@@ -13,10 +13,10 @@ export function installExpoModule<Members extends object>(name: string, members:
     return { remove: () => void listeners.delete(listener) };
   }
 
-  function emit(eventName: string, event?: unknown) {
+  function emitEvent(eventName: string, event?: unknown) {
     for (const listener of [...(listenersByEvent.get(eventName) ?? [])]) listener(event);
   }
 
   globalThis.expo.modules[name] = { ...members, addListener, __expo_module_name__: name };
-  return { ...members, emit };
+  return { ...members, emit: emitEvent };
 }
