@@ -14,10 +14,19 @@ interface NoticeProps {
   icon?: IconComponent;
   /** A control at the end of the notice. */
   trailing?: ReactNode;
+  /** Limits the text scale where the notice cannot scroll. */
+  maxScale?: number;
 }
 
 /** An inline message. The screen reader announces it when it appears. */
-export function Notice({ title, message, tone = 'info', icon = CircleAlert, trailing }: NoticeProps) {
+export function Notice({
+  title,
+  message,
+  tone = 'info',
+  icon = CircleAlert,
+  trailing,
+  maxScale,
+}: NoticeProps) {
   const color = tone === 'fault' ? 'statusFault' : 'accent';
   useAnnouncement(message === undefined ? title : `${title} ${message}`);
 
@@ -25,10 +34,14 @@ export function Notice({ title, message, tone = 'info', icon = CircleAlert, trai
     <View style={[styles.notice, styles[tone]]}>
       <Icon icon={icon} color={color} size={24} />
       <View accessible role="alert" style={styles.text}>
-        <Text variant="rowTitle" color={color}>
+        <Text variant="rowTitle" color={color} maxScale={maxScale}>
           {title}
         </Text>
-        {message !== undefined && <Text color="textSecondary">{message}</Text>}
+        {message !== undefined && (
+          <Text color="textSecondary" maxScale={maxScale}>
+            {message}
+          </Text>
+        )}
       </View>
       {trailing && <View style={styles.trailing}>{trailing}</View>}
     </View>

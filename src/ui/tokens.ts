@@ -32,7 +32,6 @@ export type ColorName = keyof typeof colors;
 /** Vertical gradients, from top to bottom. */
 export const gradients = {
   screen: ['#141A3A', colors.background],
-  fault: [colors.faultBackground, colors.background],
   sheet: ['#1A2140', '#10152A'],
   primary: ['#FFD08A', '#F9B05A'],
   alarm: ['#FF9F8F', '#FA8274'],

@@ -12,6 +12,7 @@ import { getTimelineGeometry, type Span } from './timelineGeometry';
 const HEIGHT = 40;
 const BAR_HEIGHT = 16;
 const HATCH_PITCH = 6;
+const MAX_TEXT_SCALE = 1.6;
 
 function createTickPath(positions: number[], length: number): string {
   return positions.map((x) => `M${x} ${(HEIGHT - length) / 2}v${length}`).join('');
@@ -61,15 +62,19 @@ export function Timeline({ summary }: { summary: SessionSummary }) {
         aria-label={`From ${formatTime(summary.startedAt)} to ${formatTime(summary.endedAt)}`}
         style={styles.times}
       >
-        <Text variant="label">{formatTime(summary.startedAt)}</Text>
-        <Text variant="label">{formatTime(summary.endedAt)}</Text>
+        <Text variant="label" maxScale={MAX_TEXT_SCALE}>
+          {formatTime(summary.startedAt)}
+        </Text>
+        <Text variant="label" maxScale={MAX_TEXT_SCALE}>
+          {formatTime(summary.endedAt)}
+        </Text>
       </View>
       {gaps.length > 0 && (
         <View style={[layoutStyles.row, styles.gapCaption]}>
-          <Text aria-hidden variant="label" color="statusFault">
+          <Text aria-hidden maxScale={MAX_TEXT_SCALE} variant="label" color="statusFault">
             {'//'}
           </Text>
-          <Text color="statusFault" style={layoutStyles.fill}>
+          <Text color="statusFault" maxScale={MAX_TEXT_SCALE} style={layoutStyles.fill}>
             Not monitored for {formatDuration(Math.ceil(gapSec))}
             {gapCountSuffix}
           </Text>

@@ -8,7 +8,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { selectAlarmingFault, type Fault, type FaultId } from '../../features/alerts/faults';
 import { useAppSelector } from '../../features/hooks';
-import { Gradient } from '../../ui/Gradient';
 import { Icon } from '../../ui/Icon';
 import { layoutStyles, useScreenPadding } from '../../ui/layout';
 import { DividedList, ListRow, type ListRowProps } from '../../ui/ListRow';
@@ -37,7 +36,6 @@ export function FaultPanel({ fault }: { fault: Fault }) {
 
   return (
     <View style={layoutStyles.fill}>
-      <Gradient name="fault" />
       <ScrollView
         tabIndex={0}
         alwaysBounceVertical={false}

@@ -57,11 +57,11 @@ export function LandscapeOverlay({
         <StatusPill />
         <DarknessBadge />
       </View>
-      <Animated.View style={visibilityStyle}>
+      <Animated.View style={[visibilityStyle, hasSidePanel && styles.bottom]}>
         <Pill label="End" color="text" onPress={onEnd} />
       </Animated.View>
       {!hasSidePanel && (
-        <Animated.View style={[layoutStyles.row, styles.tools, visibilityStyle]}>
+        <Animated.View style={[layoutStyles.row, styles.bottom, visibilityStyle]}>
           <DimButton />
           <FlipCameraButton />
           <MuteButton />
@@ -76,6 +76,6 @@ export function LandscapeOverlay({
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', alignItems: 'flex-start', gap: spacing.xs, pointerEvents: 'box-none' },
   statusRow: { maxWidth: '100%', flexWrap: 'wrap', pointerEvents: 'none' },
-  tools: { marginTop: 'auto' },
+  bottom: { marginTop: 'auto' },
   soundPill: { backgroundColor: colors.surface },
 });

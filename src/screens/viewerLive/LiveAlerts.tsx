@@ -13,6 +13,9 @@ import { Notice } from '../../ui/Notice';
 import { spacing } from '../../ui/tokens';
 import { MomentBanner } from './MomentBanner';
 
+/** Larger text would push the video or an open sheet off the screen. */
+const MAX_TEXT_SCALE = 1.4;
+
 /** Returns the number of banners that `LiveAlerts` shows. */
 export function selectLiveAlertCount(state: RootState): number {
   const alerts = [selectFaults(state)[0], selectBannerMoment(state) ?? selectVisibleWarning(state)];
@@ -41,6 +44,7 @@ export function LiveAlerts({ isCompact, fallback, style }: LiveAlertsProps) {
         <Notice
           tone="fault"
           icon={TriangleAlert}
+          maxScale={MAX_TEXT_SCALE}
           title={fault.title}
           message={isCompact || moment || warning ? undefined : fault.body}
         />
@@ -49,6 +53,7 @@ export function LiveAlerts({ isCompact, fallback, style }: LiveAlertsProps) {
       {!moment && warning && (
         <Notice
           tone="fault"
+          maxScale={MAX_TEXT_SCALE}
           title={warning.title}
           message={isCompact || fault ? undefined : warning.body}
           trailing={

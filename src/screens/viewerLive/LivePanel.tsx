@@ -2,7 +2,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Fault } from '../../features/alerts/faults';
 import { layoutStyles } from '../../ui/layout';
-import { colors, spacing } from '../../ui/tokens';
+import { spacing } from '../../ui/tokens';
 import { FaultPanel } from './FaultPanel';
 import { LiveAlerts } from './LiveAlerts';
 import { LiveSheet, type LiveSheetName } from './LiveSheet';
@@ -20,7 +20,7 @@ interface LivePanelProps {
 /** The region below or beside the video. Sheets open inside it, so they cover neither video nor alerts. */
 export function LivePanel({ fault, sheet, controls, style, onSheetChange }: LivePanelProps) {
   return (
-    <View style={[styles.panel, style]}>
+    <View style={[layoutStyles.fill, style]}>
       {sheet !== null && <LiveAlerts isCompact style={[layoutStyles.column, styles.alerts]} />}
       <View style={layoutStyles.fill}>
         <View aria-hidden={sheet !== null} style={layoutStyles.fill}>
@@ -40,6 +40,5 @@ export function LivePanel({ fault, sheet, controls, style, onSheetChange }: Live
 }
 
 const styles = StyleSheet.create({
-  panel: { flex: 1, backgroundColor: colors.background },
   alerts: { paddingVertical: spacing.xs },
 });

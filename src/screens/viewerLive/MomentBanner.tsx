@@ -9,7 +9,7 @@ import { formatDuration } from '../../ui/format';
 import { Gradient } from '../../ui/Gradient';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
-import { layoutStyles } from '../../ui/layout';
+import { layoutStyles, useIsNarrowScreen } from '../../ui/layout';
 import { useEntranceStyle } from '../../ui/motion';
 import { Text } from '../../ui/Text';
 import { colors, radii, spacing } from '../../ui/tokens';
@@ -26,20 +26,25 @@ export function MomentBanner({ moment, isCompact }: { moment: Moment; isCompact:
   const dispatch = useAppDispatch();
   const formatTime = useTimeOfDayFormat();
   const entranceStyle = useEntranceStyle('rise');
+  const isNarrow = useIsNarrowScreen();
+  const isSmall = isCompact || isNarrow;
   const gradient = SOUND_GRADIENTS[moment.type];
   const time = formatTime(moment.at);
+  const timePrefix = isNarrow ? '' : 'Since ';
   useAnnouncement(`${moment.text} at ${time}`);
 
   return (
-    <Animated.View style={[styles.banner, isCompact && styles.compactBanner, entranceStyle]}>
+    <Animated.View style={[styles.banner, isSmall && styles.smallBanner, entranceStyle]}>
       {gradient && <Gradient name={gradient} />}
       <Icon icon={MOMENT_APPEARANCES[moment.type].icon} color={gradient ? 'onFault' : 'accent'} size={28} />
       <View accessible role="alert" style={layoutStyles.fill}>
-        <Text variant={isCompact ? 'section' : 'banner'} color={gradient ? 'onFault' : 'text'} maxScale={1.3}>
+        <Text variant={isSmall ? 'section' : 'banner'} color={gradient ? 'onFault' : 'text'} maxScale={1.3}>
           {moment.text}
         </Text>
         <Text variant="label" color={gradient ? 'onFault' : 'textSecondary'} maxScale={1.3} isTabular>
-          {moment.durationSec >= 1 ? `Since ${time} · ${formatDuration(moment.durationSec)}` : `At ${time}`}
+          {moment.durationSec >= 1
+            ? `${timePrefix}${time} · ${formatDuration(moment.durationSec)}`
+            : `At ${time}`}
         </Text>
       </View>
       <IconButton
@@ -64,5 +69,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surfaceRaised,
   },
-  compactBanner: { paddingLeft: spacing.md, paddingRight: spacing.xs, paddingVertical: spacing.xs },
+  smallBanner: {
+    gap: spacing.xs,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
 });

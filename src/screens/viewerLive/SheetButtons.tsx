@@ -1,5 +1,6 @@
 import List from 'lucide-react-native/icons/list';
 import MoonStar from 'lucide-react-native/icons/moon-star';
+import Play from 'lucide-react-native/icons/play';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../features/hooks';
@@ -23,10 +24,13 @@ interface SheetButtonProps {
 interface LabelledButtonProps extends SheetButtonProps {
   label: string;
   icon: IconComponent;
+  /** A short state, which the accessibility label includes. */
   badge: string | null;
+  /** Drawn instead of the text of `badge`. */
+  badgeIcon?: IconComponent;
 }
 
-function LabelledButton({ label, icon, badge, size, labelGap, onPress }: LabelledButtonProps) {
+function LabelledButton({ label, icon, badge, badgeIcon, size, labelGap, onPress }: LabelledButtonProps) {
   return (
     <Touchable
       aria-label={badge === null ? label : `${label}, ${badge}`}
@@ -37,9 +41,13 @@ function LabelledButton({ label, icon, badge, size, labelGap, onPress }: Labelle
         <Icon icon={icon} color="text" size={26} />
         {badge !== null && (
           <View style={styles.badge}>
-            <Text variant="pill" color="background" maxScale={1} numberOfLines={1}>
-              {badge}
-            </Text>
+            {badgeIcon ? (
+              <Icon icon={badgeIcon} color="background" size={12} isFilled />
+            ) : (
+              <Text variant="pill" color="background" maxScale={1} numberOfLines={1}>
+                {badge}
+              </Text>
+            )}
           </View>
         )}
       </View>
@@ -52,7 +60,15 @@ function LabelledButton({ label, icon, badge, size, labelGap, onPress }: Labelle
 
 export function SootheButton(props: SheetButtonProps) {
   const isActive = useAppSelector((state) => isSoothing(selectCameraStatus(state).playback));
-  return <LabelledButton label="Soothe" icon={MoonStar} badge={isActive ? 'On' : null} {...props} />;
+  return (
+    <LabelledButton
+      label="Soothe"
+      icon={MoonStar}
+      badge={isActive ? 'On' : null}
+      badgeIcon={Play}
+      {...props}
+    />
+  );
 }
 
 export function MomentsButton(props: SheetButtonProps) {
@@ -73,8 +89,8 @@ const styles = StyleSheet.create({
   },
   badge: {
     position: 'absolute',
-    top: -spacing.xs,
-    right: -spacing.sm,
+    top: -6,
+    right: -10,
     minWidth: 24,
     height: 24,
     alignItems: 'center',

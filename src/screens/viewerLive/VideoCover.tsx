@@ -14,7 +14,7 @@ import { colors, spacing } from '../../ui/tokens';
 import { useElapsedSeconds } from '../shared/useElapsedSeconds';
 import { LIVE_STATUS_APPEARANCES } from './liveStatusAppearance';
 
-const MAX_RING_SIZE = 208;
+const MAX_RING_SIZE = 196;
 const LARGE_RING_SIZE = 190;
 
 /** Replaces the status pill's label where the cover has room to say more. */
