@@ -1,3 +1,6 @@
+import { useTransition } from 'react';
+
+import { refreshTrial } from '../../src/features/entitlement/trialCommands';
 import type { MutableObservableValue } from '../../src/services/observable';
 import { useObservableValue } from '../../src/services/ServicesContext';
 import { FAKE_STORE_BEHAVIORS, type FakeStoreBehavior } from '../fakes/purchases';
@@ -5,11 +8,9 @@ import type { Phone } from './phone';
 import { PHONE_NAMES, type Preview } from './preview';
 
 const MINUTE_MS = 60_000;
-const TIME_STEPS = [
-  { label: '+1 min', durationMs: MINUTE_MS },
-  { label: '+6 min', durationMs: 6 * MINUTE_MS },
-  { label: '+7 days', durationMs: 7 * 24 * 60 * MINUTE_MS },
-];
+const WEEK_MS = 7 * 24 * 60 * MINUTE_MS;
+/** One outage timeout, and more than one pairing code lifetime. */
+const SKIP_DURATIONS_MIN = [1, 6];
 
 function Checkbox({
   label,
@@ -56,8 +57,34 @@ function PhoneControls({ title, phone }: { title: string; phone: Phone }) {
   );
 }
 
+function ClockControls({ preview }: { preview: Preview }) {
+  const { clock } = preview;
+  const [isSkipping, startSkip] = useTransition();
+
+  /** Changes only the date, because running a week of a session's timers would take hours. */
+  function addWeek(): void {
+    clock.setWallTimeMs(clock.getWallTimeMs() + WEEK_MS);
+    for (const name of PHONE_NAMES) preview[name].app?.store.dispatch(refreshTrial());
+  }
+
+  return (
+    <>
+      {SKIP_DURATIONS_MIN.map((durationMin) => (
+        <button
+          key={durationMin}
+          disabled={isSkipping}
+          onClick={() => startSkip(() => clock.advanceTime(durationMin * MINUTE_MS))}
+        >
+          +{durationMin} min
+        </button>
+      ))}
+      <button onClick={addWeek}>+7 days</button>
+    </>
+  );
+}
+
 export function Panel({ preview }: { preview: Preview }) {
-  const { clock, scene, hasModels } = preview;
+  const { scene, hasModels } = preview;
 
   function setStoreBehavior(behavior: FakeStoreBehavior): void {
     for (const name of PHONE_NAMES) preview[name].services.purchases.setBehavior(behavior);
@@ -98,11 +125,7 @@ export function Panel({ preview }: { preview: Preview }) {
             ))}
           </select>
         </label>
-        {TIME_STEPS.map(({ label, durationMs }) => (
-          <button key={label} onClick={() => void clock.advanceTime(durationMs)}>
-            {label}
-          </button>
-        ))}
+        <ClockControls preview={preview} />
         <p>Media cannot skip ahead, so a live session sees skipped time as a stall.</p>
       </fieldset>
     </aside>

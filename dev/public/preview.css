@@ -49,18 +49,22 @@ body {
   overflow: hidden;
   border: 6px solid #000;
   border-radius: 48px;
+  transform-origin: top;
   box-shadow: 0 0 0 1px #3a3f58;
 }
 
+/* A short window shrinks the phones. The margins give back the space that the transform frees. */
 @media (max-height: 900px) {
   .phone {
-    zoom: 0.85;
+    transform: scale(0.85);
+    margin: 0 -30px -130px;
   }
 }
 
 @media (max-height: 770px) {
   .phone {
-    zoom: 0.7;
+    transform: scale(0.7);
+    margin: 0 -60px -260px;
   }
 }
 
