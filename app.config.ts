@@ -108,8 +108,16 @@ const config: ExpoConfig = {
     './plugins/withDetectionModels',
     './plugins/withWebRtc',
     'expo-audio',
-    // Notification channels and VibrationEffect need Android 8.
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      'expo-build-properties',
+      {
+        // Notification channels and VibrationEffect need Android 8.
+        android: { minSdkVersion: 26 },
+        // An app that is built with Xcode 27 crashes at launch without the scene lifecycle. It also starts
+        // React Native after the app delegate subscribers, which set WebRTC's options.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     'expo-iap',
     [
       'expo-notifications',

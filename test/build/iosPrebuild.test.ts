@@ -39,6 +39,11 @@ test('has audio as its only background mode', () => {
   expect(readPlist('Info.plist').UIBackgroundModes).toEqual(['audio']);
 });
 
+test('starts React Native from a scene delegate', () => {
+  expect(readPlist('Info.plist')).toHaveProperty('UIApplicationSceneManifest');
+  expect(readProjectFile('BabyMonitor/AppDelegate.swift')).not.toContain('startReactNative');
+});
+
 test('has the time-sensitive entitlement and no push entitlement', () => {
   expect(readPlist('BabyMonitor.entitlements')).toEqual({
     'com.apple.developer.usernotifications.time-sensitive': true,
