@@ -20,9 +20,12 @@ function listInterfaces(addresses: InterfaceAddress[]): NetworkInterface[] {
   return interfaces;
 }
 
-/** A process that is bound to Wi-Fi cannot reach the clients of its own hotspot. */
 function isActiveHotspot({ kind, address }: NetworkInterface): boolean {
   return kind === 'hotspot' && address !== null;
+}
+
+export function isHostingHotspot(): boolean {
+  return listInterfaces(requireLocalNetworkModule().getAddresses()).some(isActiveHotspot);
 }
 
 export function createLocalNetworkService(): LocalNetworkService {
@@ -35,6 +38,7 @@ export function createLocalNetworkService(): LocalNetworkService {
   function refreshInterfaces(): void {
     const nextInterfaces = listInterfaces(nativeModule.getAddresses());
     // Rejoining Wi-Fi invalidates the binding. It is renewed before any subscriber can open a socket.
+    // A process that is bound to Wi-Fi cannot reach the clients of its own hotspot.
     if (isBindingRequested) nativeModule.setWifiBinding(!nextInterfaces.some(isActiveHotspot));
     if (JSON.stringify(nextInterfaces) !== JSON.stringify(interfaces.getValue())) {
       interfaces.setValue(nextInterfaces);

@@ -1,3 +1,6 @@
+import { Platform } from 'react-native';
+
+import { createInterfaceAddress } from '../../test/native/bridges/mediaModuleBridges';
 import { flushPromises } from '../../test/native/flushPromises';
 import { createWebRtcFixture } from '../../test/native/webRtcFixture';
 import { openRoomCapture, openTalkCapture } from '../media/capture';
@@ -55,10 +58,27 @@ describe('peer connection', () => {
   test('has no ICE server and no TCP candidates', async () => {
     const { bridge } = await createSenderFixture();
 
+    expect([...bridge.connectionsById.values()][0]?.configuration).toMatchObject({
+      iceServers: [],
+      bundlePolicy: 'max-bundle',
+      tcpCandidatePolicy: 'disabled',
+    });
+  });
+
+  test.each([
+    ['wifi', { candidateNetworkPolicy: 'low_cost' }],
+    ['hotspot', { enableIceGatheringOnAnyAddressPorts: true }],
+  ] as const)('on a %s interface, passes %j to iOS only', (kind, iosOptions) => {
+    const { webRtc, bridge, localNetworkBridge } = createWebRtcFixture();
+    localNetworkBridge.setAddresses([createInterfaceAddress({ kind })]);
+
+    webRtc.createPeerConnection({ iceServers: [], bundlePolicy: 'max-bundle' });
+
     expect([...bridge.connectionsById.values()][0]?.configuration).toEqual({
       iceServers: [],
       bundlePolicy: 'max-bundle',
       tcpCandidatePolicy: 'disabled',
+      ...(Platform.OS === 'ios' && iosOptions),
     });
   });
 

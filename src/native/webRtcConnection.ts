@@ -1,6 +1,19 @@
 import { RTCPeerConnection } from '@livekit/react-native-webrtc';
+import { Platform } from 'react-native';
 
 import type { IceCandidate, PeerConnectionConfiguration, SessionDescription } from '../services/webRtc';
+import { isHostingHotspot } from './localNetwork';
+
+/**
+ * On iOS, libwebrtc always takes its interfaces from NWPathMonitor, which omits the hotspot and reports a
+ * VPN as unknown. A hotspot host therefore needs a wildcard socket, which the other phone learns as a
+ * peer-reflexive candidate. On Wi-Fi, `low_cost` excludes the VPN.
+ */
+function getIosInterfaceOptions() {
+  return isHostingHotspot()
+    ? { enableIceGatheringOnAnyAddressPorts: true }
+    : { candidateNetworkPolicy: 'low_cost' };
+}
 
 /**
  * The library's peer connection, made to reject calls after `close` as the W3C one does. The library
@@ -11,8 +24,12 @@ export class GuardedPeerConnection extends RTCPeerConnection {
   private readonly closeListeners: (() => void)[] = [];
 
   constructor(configuration: PeerConnectionConfiguration) {
-    // Media uses UDP only, so open no TCP listening socket. Both native layers read this option.
-    const nativeConfiguration = { ...configuration, tcpCandidatePolicy: 'disabled' };
+    const nativeConfiguration = {
+      ...configuration,
+      ...(Platform.OS === 'ios' && getIosInterfaceOptions()),
+      // Media uses UDP only, so open no TCP listening socket. Both native layers read this option.
+      tcpCandidatePolicy: 'disabled',
+    };
     super(nativeConfiguration);
   }
 
