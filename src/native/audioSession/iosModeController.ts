@@ -16,6 +16,7 @@ import { createSerialQueue } from '../serialQueue';
 import { configureExpoAudio, isSessionMode, type ModeController } from './modeController';
 
 const ACTIVATION_RETRY_DELAY_MS = 2_000;
+const ENGINE_CHECK_INTERVAL_MS = 2_000;
 
 /**
  * Sessions mix with other apps, so that a video elsewhere does not silence the monitor and iOS allows
@@ -55,6 +56,26 @@ function applyWebRtcPolicy(mode: AudioMode): SessionCategory {
   return isSessionMode(mode) && AudioDeviceModule.isRecording() ? recording : CATEGORIES[mode];
 }
 
+/**
+ * WebRTC deactivates the session after an interruption unless it has counted an activation, which would
+ * stop Sleep Sounds just as expo-audio resumes it, so no deactivation is ever reported. A report also ends
+ * WebRTC's own interruption: it restarts its engine, and no longer takes the audio on entering the foreground.
+ */
+function reportActivationToWebRtc(): void {
+  RTCAudioSession.audioSessionDidActivate();
+}
+
+/** WebRTC does not retry a failed engine start, and its statistics keep counting received packets. */
+function isEngineStalled(): boolean {
+  const isEngineNeeded = AudioDeviceModule.isPlaying() || AudioDeviceModule.isRecording();
+  return isEngineNeeded && !AudioDeviceModule.isEngineRunning();
+}
+
+async function restartEngine(): Promise<void> {
+  await AudioDeviceModule.setEngineAvailability(AudioEngineAvailability.none);
+  await AudioDeviceModule.setEngineAvailability(AudioEngineAvailability.default);
+}
+
 export function createIosModeController(
   clock: Clock,
   visibility: BackgroundService['visibility'],
@@ -63,44 +84,42 @@ export function createIosModeController(
   const enqueueTask = createSerialQueue();
   const isInterrupted = createObservableValue(false);
   let mode: AudioMode = 'idle';
-  let isWebRtcActivationHeld = false;
-  let cancelRetry: Unsubscribe | null = null;
-
-  /**
-   * WebRTC counts activations, and deactivates the session after an interruption if the count is 0.
-   * Reporting an activation also restarts its engine when iOS has sent no end of the interruption.
-   */
-  function reportActivationToWebRtc(isActive: boolean) {
-    if (isWebRtcActivationHeld) RTCAudioSession.audioSessionDidDeactivate();
-    if (isActive) RTCAudioSession.audioSessionDidActivate();
-    isWebRtcActivationHeld = isActive;
-  }
+  /** Cancels the activation retry or the engine check, whichever is scheduled. */
+  let cancelTimer: Unsubscribe | null = null;
 
   async function deactivateSession() {
-    reportActivationToWebRtc(false);
+    reportActivationToWebRtc();
     isInterrupted.setValue(false);
     // An active session would interrupt other apps on changing to a category that does not mix.
     await nativeModule.deactivate();
     await nativeModule.setCategory(applyWebRtcPolicy('idle'));
   }
 
-  async function activateSession() {
-    let isActive = false;
-    try {
-      await nativeModule.setCategory(applyWebRtcPolicy(mode));
-      // Alerts must continue while WebRTC's engine is stopped, so the session has playback of its own.
-      isActive = await nativeModule.activate(isSessionMode(mode) ? ALERT_SOUND_NAME : null);
-      if (isActive) reportActivationToWebRtc(true);
-    } finally {
-      const isRetryNeeded = !isActive && isSessionMode(mode);
-      if (isRetryNeeded) cancelRetry = clock.setTimeout(resumeSession, ACTIVATION_RETRY_DELAY_MS);
-      isInterrupted.setValue(isRetryNeeded);
-    }
+  /** Resolves with false while a call or another app holds the audio. */
+  async function activateSession(): Promise<boolean> {
+    await nativeModule.setCategory(applyWebRtcPolicy(mode));
+    // Alerts must continue while WebRTC's engine is stopped, so the session has playback of its own.
+    if (!(await nativeModule.activate(isSessionMode(mode) ? ALERT_SOUND_NAME : null))) return false;
+    reportActivationToWebRtc();
+    if (isEngineStalled()) await restartEngine();
+    return true;
   }
 
-  function applyMode() {
-    cancelRetry?.();
-    return mode === 'idle' ? deactivateSession() : activateSession();
+  async function applyMode() {
+    cancelTimer?.();
+    if (mode === 'idle') return deactivateSession();
+
+    let isActive = false;
+    try {
+      isActive = await activateSession();
+    } finally {
+      if (isSessionMode(mode)) {
+        cancelTimer = isActive
+          ? clock.setInterval(checkEngine, ENGINE_CHECK_INTERVAL_MS)
+          : clock.setTimeout(resumeSession, ACTIVATION_RETRY_DELAY_MS);
+      }
+      isInterrupted.setValue(isSessionMode(mode) && !isActive);
+    }
   }
 
   function enqueueRecovery(recoverSession: () => Promise<void> | void) {
@@ -116,13 +135,16 @@ export function createIosModeController(
     });
   }
 
+  function checkEngine() {
+    enqueueRecovery(async () => {
+      if (!isInterrupted.getValue() && isEngineStalled()) await applyMode();
+    });
+  }
+
+  /** A media services reset invalidates the engine, even one that still reports that it is running. */
   async function rebuildSession() {
-    await AudioDeviceModule.setEngineAvailability(AudioEngineAvailability.none);
-    try {
-      await applyMode();
-    } finally {
-      await AudioDeviceModule.setEngineAvailability(AudioEngineAvailability.default);
-    }
+    await applyMode();
+    await restartEngine();
   }
 
   logRejection('configureLibraries', enqueueTask(configureLibraries));

@@ -19,7 +19,10 @@ export function installWebRtcAudioBridge() {
     activeHookNames: new Set(HOOK_NAMES),
     policy: null as AutomaticAudioSessionConfiguration | null,
     isVoiceProcessingEnabled: true,
+    isPlaying: false,
     isRecording: false,
+    isEngineRunning: true,
+    canStartEngine: true,
     activationCount: 0,
     /** Set by an interruption, and cleared by a reported activation. */
     isEngineInterrupted: false,
@@ -39,7 +42,11 @@ export function installWebRtcAudioBridge() {
     },
     async audioDeviceModuleSetEngineAvailability({ isOutputAvailable }: { isOutputAvailable: boolean }) {
       state.outputAvailabilityChanges.push(isOutputAvailable);
+      if (isOutputAvailable && !state.canStartEngine) throw new Error('Failed to set engine availability');
+      state.isEngineRunning = isOutputAvailable;
     },
+    audioDeviceModuleIsPlaying: () => state.isPlaying,
+    audioDeviceModuleIsEngineRunning: () => state.isEngineRunning,
     audioDeviceModuleIsRecording: () => state.isRecording,
     audioSessionDidActivate() {
       state.activationCount += 1;
