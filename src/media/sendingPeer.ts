@@ -76,11 +76,23 @@ export function createSendingPeer(options: SendingPeerOptions): SendingPeer {
       type: 'answer',
       sdp: setStartBitrate(signal.sdp, VIDEO_START_BITRATE_KBPS),
     });
+    if (generation > 1) await restartVideoEncoder();
+  }
+
+  /**
+   * Forces a key frame, for which WebRTC has no call. After packet loss the receiver cannot decode the
+   * following frames, and waits seconds for retransmissions before it requests one.
+   */
+  async function restartVideoEncoder(): Promise<void> {
+    const isSendingVideo = sendersByKind.get('video')?.getParameters().encodings[0]?.active;
+    if (!isSendingVideo) return;
+    await updateEncoding('video', { active: false });
+    await updateEncoding('video', { active: true });
   }
 
   async function updateEncoding(kind: MediaKind, changes: RtpEncoding): Promise<void> {
     const sender = sendersByKind.get(kind);
-    if (sender === undefined) return;
+    if (sender === undefined || peer.isClosed()) return;
     const parameters = sender.getParameters();
     for (const encoding of parameters.encodings) Object.assign(encoding, changes);
     await sender.setParameters(parameters);

@@ -40,6 +40,8 @@ export interface SimulatedTransceiver extends RtpTransceiver {
   encoding: RtpEncoding;
   cryptor: { key: string; onFailure(): void } | null;
   receivedCount: number;
+  /** Times that the encoding went from inactive to active. A real encoder then sends a key frame. */
+  encoderRestartCount: number;
 }
 
 export interface SimulatedPeerConnection extends PeerConnection {
@@ -57,10 +59,14 @@ function createTransceiver(kind: string, senderTrack: MediaTrack | null): Simula
     encoding: { active: true },
     cryptor: null,
     receivedCount: 0,
+    encoderRestartCount: 0,
     sender: {
       track: senderTrack,
       getParameters: () => ({ encodings: [{ ...transceiver.encoding }] }),
-      setParameters: async ({ encodings }) => void Object.assign(transceiver.encoding, encodings[0]),
+      async setParameters({ encodings: [encoding] }) {
+        if (encoding?.active && !transceiver.encoding.active) transceiver.encoderRestartCount += 1;
+        Object.assign(transceiver.encoding, encoding);
+      },
     },
     receiver: { track: createSimulatedTrack(kind) },
     setCodecPreferences: () => {},

@@ -114,6 +114,30 @@ describe('a link that returns', () => {
     expect(session.viewer.select(selectFaults)).toEqual([]);
   });
 
+  test('restarts the video encoder, which sends a key frame', async () => {
+    const session = await createLiveSession(NO_DETECTORS);
+    await simulateOutage(session, 10_000);
+
+    await session.clock.advanceTime(1_000);
+
+    const transceivers = session.camera.services.webRtc.getOpenConnections()[0]?.getTransceivers();
+    expect(transceivers).toMatchObject([
+      { kind: 'audio', encoderRestartCount: 0 },
+      { kind: 'video', encoderRestartCount: 1, encoding: { active: true } },
+    ]);
+  });
+
+  test('leaves paused video paused', async () => {
+    const session = await createLiveSession(NO_DETECTORS);
+    session.viewer.services.background.visibility.setValue('locked');
+    await session.clock.advanceTime(2_000);
+    await simulateOutage(session, 10_000);
+
+    await session.clock.advanceTime(1_000);
+
+    expect(session.camera.services.webRtc.isSending('video')).toBe(false);
+  });
+
   test('is used as soon as Wi-Fi is switched on again', async () => {
     const { viewer, clock } = await createLiveSession();
     viewer.setWifiEnabled(false);
