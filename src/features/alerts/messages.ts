@@ -25,7 +25,7 @@ export const MOMENT_MESSAGES: Record<MomentType, string> = {
   cry: 'Your baby may need you.',
   loudSound: 'The room got louder than usual.',
   motion: 'Something moved in the room.',
-  person: 'Someone came into view.',
+  person: 'Someone is in view.',
   empty: 'Nobody is in view any more.',
   pet: 'A pet came into view.',
 };
