@@ -1,4 +1,4 @@
-import { getGlobalLiteRtPromise, loadAndCompile, loadLiteRt, Tensor } from '@litertjs/core';
+import { getGlobalLiteRtPromise, loadAndCompile, loadLiteRt, Tensor, type TypedArray } from '@litertjs/core';
 
 import type { ModelLoader } from '../src/native/tflite/modelRunner';
 
@@ -18,7 +18,7 @@ export function createLiteRtModelLoader({ wasmDirectory, resolveModel }: LiteRtO
 
     return {
       async run(input) {
-        const inputTensor = new Tensor(input, inputShape);
+        const inputTensor = new Tensor(input as TypedArray, inputShape);
         try {
           return (await model.run(inputTensor)).map((outputTensor) => {
             const output = outputTensor.toTypedArray() as Float32Array;

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import models from '../../src/native/tflite/models.json';
 
-const { MODEL_DIRECTORY } = process.env;
+const MODEL_DIRECTORY = process.env.MODEL_DIRECTORY;
 if (!MODEL_DIRECTORY) throw new Error('MODEL_DIRECTORY is not set');
 
 test.each(Object.values(models))(

@@ -17,8 +17,9 @@ function findHighestScore(scores: Float32Array, classIndex: number): number {
   const scoreCount = scores.length;
   let highestScore = 0;
   for (let index = classIndex; index < scoreCount; index += CLASS_COUNT) {
-    if (scores[index]! > highestScore) {
-      highestScore = scores[index]!;
+    const score = scores[index]!;
+    if (score > highestScore) {
+      highestScore = score;
     }
   }
   return highestScore;

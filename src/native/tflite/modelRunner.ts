@@ -26,7 +26,8 @@ export async function runModel(
   if (input.length !== inputLength) {
     throw new RangeError(`input.length ${input.length} differs from the model's inputLength ${inputLength}`);
   }
-  const output = (await runner.run(input)).find((candidate) => candidate.length === outputLength);
+  const outputs = await runner.run(input);
+  const output = outputs.find((candidate) => candidate.length === outputLength);
   if (!output) {
     throw new Error(`The model has no output of outputLength ${outputLength}`);
   }

@@ -1,4 +1,10 @@
-import { computeHistogram, countAbove, findLevelAtRank, LUMA_LEVEL_COUNT } from './lumaHistogram';
+import {
+  computeHistogram,
+  countAbove,
+  findLevelAtRank,
+  LUMA_LEVEL_COUNT,
+  sortByCounting,
+} from './lumaHistogram';
 
 /** A pixel has changed when its difference exceeds this multiple of the median difference (4 sigma). */
 const NOISE_MULTIPLE = 6;
@@ -25,7 +31,7 @@ const IDENTITY_CURVE: ToneCurve = { minLevels: IDENTITY_LEVELS, maxLevels: IDENT
  */
 function matchHistograms(referencePixels: Uint8Array, pixels: Uint8Array): ToneCurve {
   const referenceHistogram = computeHistogram(referencePixels);
-  const histogram = computeHistogram(pixels);
+  const sortedPixels = sortByCounting(pixels);
   const minLevels = new Uint8Array(LUMA_LEVEL_COUNT);
   const maxLevels = new Uint8Array(LUMA_LEVEL_COUNT);
   const highlightRank = pixels.length - countAbove(referenceHistogram, UNCLIPPED_RANGE.max);
@@ -33,12 +39,12 @@ function matchHistograms(referencePixels: Uint8Array, pixels: Uint8Array): ToneC
   let rank = 0;
   referenceHistogram.forEach((count, level) => {
     if (level < UNCLIPPED_RANGE.min) {
-      maxLevels[level] = findLevelAtRank(histogram, shadowRank);
+      maxLevels[level] = sortedPixels[shadowRank] ?? 0;
     } else if (level > UNCLIPPED_RANGE.max) {
-      minLevels[level] = findLevelAtRank(histogram, highlightRank);
+      minLevels[level] = sortedPixels[highlightRank] ?? 0;
       maxLevels[level] = LUMA_LEVEL_COUNT - 1;
     } else if (count > 0) {
-      minLevels[level] = maxLevels[level] = findLevelAtRank(histogram, rank + count / 2 - 0.5);
+      minLevels[level] = maxLevels[level] = sortedPixels[rank + Math.floor((count - 1) / 2)]!;
     }
     rank += count;
   });
@@ -51,17 +57,17 @@ function compareFrames(referencePixels: Uint8Array, pixels: Uint8Array, { minLev
   const maxUnclippedLevel = UNCLIPPED_RANGE.max;
   let netBrighterCount = 0;
   for (let index = 0; index < pixelCount; index++) {
-    const referenceLevel = referencePixels[index]!;
-    const excess = pixels[index]! - maxLevels[referenceLevel]!;
-    const deficit = minLevels[referenceLevel]! - pixels[index]!;
+    const level = pixels[index]!;
+    const excess = level - maxLevels[referencePixels[index]!]!;
+    const deficit = minLevels[referencePixels[index]!]! - level;
     if (excess > 0) {
       differenceHistogram[excess]!++;
       netBrighterCount++;
     } else if (deficit > 0) {
       differenceHistogram[deficit]!++;
       netBrighterCount--;
-    } else if (pixels[index]! > 0 && pixels[index]! <= maxUnclippedLevel) {
-      // A clipped pixel shows no noise, so it would lower the estimate for the others.
+    } else if (excess === deficit && level > 0 && level <= maxUnclippedLevel) {
+      // A pixel that is clipped in either frame shows no noise, and would lower the estimate for the others.
       differenceHistogram[0]!++;
     }
   }
@@ -70,15 +76,17 @@ function compareFrames(referencePixels: Uint8Array, pixels: Uint8Array, { minLev
   const threshold = Math.min(MAX_DIFFERENCE_THRESHOLD, Math.max(MIN_DIFFERENCE_THRESHOLD, noiseThreshold));
   return {
     changedFraction: countAbove(differenceHistogram, threshold) / pixelCount,
-    hasExposureChanged: Math.abs(netBrighterCount) / pixelCount >= EXPOSURE_SHIFT_FRACTION,
+    netBrighterFraction: netBrighterCount / pixelCount,
   };
 }
 
 /** The fraction of pixels that differ between two luma frames by more than noise and exposure explain. */
 export function measureChangedFraction(referencePixels: Uint8Array, pixels: Uint8Array): number {
-  const { changedFraction, hasExposureChanged } = compareFrames(referencePixels, pixels, IDENTITY_CURVE);
-  if (!hasExposureChanged) {
+  const { changedFraction, netBrighterFraction } = compareFrames(referencePixels, pixels, IDENTITY_CURVE);
+  if (Math.abs(netBrighterFraction) < EXPOSURE_SHIFT_FRACTION) {
     return changedFraction;
   }
-  return compareFrames(referencePixels, pixels, matchHistograms(referencePixels, pixels)).changedFraction;
+  // Mapping the darker frame onto the brighter one would amplify its noise.
+  const [brighter, darker] = netBrighterFraction > 0 ? [pixels, referencePixels] : [referencePixels, pixels];
+  return compareFrames(brighter, darker, matchHistograms(brighter, darker)).changedFraction;
 }

@@ -28,3 +28,14 @@ export function findLevelAtRank(histogram: Uint32Array, rank: number): number {
   }
   return level;
 }
+
+/** A sorted copy of `values`, in linear time. */
+export function sortByCounting(values: Uint8Array): Uint8Array {
+  const sortedValues = new Uint8Array(values.length);
+  let rank = 0;
+  computeHistogram(values).forEach((count, level) => {
+    sortedValues.fill(level, rank, rank + count);
+    rank += count;
+  });
+  return sortedValues;
+}
