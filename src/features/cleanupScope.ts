@@ -14,7 +14,7 @@ export function createCleanupScope(): CleanupScope {
   const cleanups: Unsubscribe[] = [];
   let isDisposed = false;
 
-  function dispose(): void {
+  function runCleanups(): void {
     isDisposed = true;
     for (const cleanup of cleanups.splice(0).reverse()) callIsolated(cleanup);
   }
@@ -24,7 +24,7 @@ export function createCleanupScope(): CleanupScope {
       if (isDisposed) cleanup();
       else cleanups.push(cleanup);
     },
-    dispose,
+    dispose: runCleanups,
     isDisposed: () => isDisposed,
   };
 }

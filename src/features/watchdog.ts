@@ -12,7 +12,7 @@ export function createWatchdog(clock: Clock, onExpire: () => void): Watchdog {
   let deadlineMs = 0;
   let cancelTimer: Unsubscribe | null = null;
 
-  function stop(): void {
+  function stopTimer(): void {
     cancelTimer?.();
     cancelTimer = null;
   }
@@ -26,10 +26,10 @@ export function createWatchdog(clock: Clock, onExpire: () => void): Watchdog {
   return {
     restart(timeoutMs) {
       const nextDeadlineMs = clock.getMonotonicMs() + timeoutMs;
-      if (nextDeadlineMs < deadlineMs) stop();
+      if (nextDeadlineMs < deadlineMs) stopTimer();
       deadlineMs = nextDeadlineMs;
       cancelTimer ??= clock.setTimeout(checkDeadline, timeoutMs);
     },
-    stop,
+    stop: stopTimer,
   };
 }

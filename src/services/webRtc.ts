@@ -75,7 +75,7 @@ export interface RtcStats {
   type: string;
   kind?: string;
   framesDecoded?: number;
-  packetsReceived?: number;
+  jitterBufferEmittedCount?: number;
 }
 
 export interface PeerConnectionConfiguration {

@@ -177,7 +177,9 @@ export function createSimulatedPeerConnection(
         .map(({ kind, receivedCount }) => ({
           type: 'inbound-rtp',
           kind,
-          ...(kind === 'video' ? { framesDecoded: receivedCount } : { packetsReceived: receivedCount }),
+          ...(kind === 'video'
+            ? { framesDecoded: receivedCount }
+            : { jitterBufferEmittedCount: receivedCount }),
         })),
     addEventListener: (type: string, listener: (event: never) => void) =>
       events.addEventListener(type, listener as () => void),

@@ -18,7 +18,8 @@ const ALARM_TEST_DURATION_MS = 2_500;
 function selectIsAlarmAudible(state: RootState): boolean {
   if (selectIsAlarmTestPlaying(state)) return true;
   const { endReason, isPaused } = state.session;
-  return selectAlarmingFault(state) !== null && endReason !== 'peerEnded' && !isPaused;
+  const isOnCall = isPaused && !state.viewer.isPauseOverdue;
+  return selectAlarmingFault(state) !== null && endReason !== 'peerEnded' && !isOnCall;
 }
 
 /** Sounds, vibrates and notifies for the Viewer's faults until each is silenced or resolved. */

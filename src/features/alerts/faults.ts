@@ -41,16 +41,16 @@ function selectIsCryDetectorUnavailable({ session, viewer, camera }: RootState):
 
 const selectMediaFaults = createSelector(
   [
-    ({ device }: RootState) => device.hasAudioModeFailed,
+    ({ device, viewer }: RootState) => device.hasAudioModeFailed || viewer.isPauseOverdue,
     ({ viewer }: RootState) => viewer.audio === 'failed',
     ({ viewer }: RootState) => viewer.video === 'failed',
     ({ camera }: RootState) => camera.status,
     selectIsCryDetectorUnavailable,
   ],
-  (hasAudioModeFailed, isAudioLost, isVideoLost, status, isCryDetectorUnavailable): Fault[] => {
+  (isOutputUnavailable, isAudioLost, isVideoLost, status, isCryDetectorUnavailable): Fault[] => {
     const cause = status.interruption === null ? null : INTERRUPTION_MESSAGES[status.interruption];
     const faults: Fault[] = [];
-    if (hasAudioModeFailed) {
+    if (isOutputUnavailable) {
       faults.push({
         id: 'audioOutputFailed',
         title: 'No sound',

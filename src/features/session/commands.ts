@@ -79,8 +79,8 @@ export function scanCode(text: string): AppThunk {
 }
 
 /** Clears the scan problem and accepts the previous code again. */
-export function rescan(): AppThunk {
-  return callViewerController((controller) => controller.rescan());
+export function resetScanner(): AppThunk {
+  return callViewerController((controller) => controller.resetScanner());
 }
 
 export function startMonitoring(): AppThunk {

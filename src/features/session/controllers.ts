@@ -17,7 +17,7 @@ export interface CameraController extends Controller {
 export interface ViewerController extends Controller {
   role: 'viewer';
   scanCode(text: string): void;
-  rescan(): void;
+  resetScanner(): void;
   startMonitoring(): void;
   requestSoothe(request: SootheRequest): void;
 }

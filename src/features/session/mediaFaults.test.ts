@@ -80,6 +80,24 @@ describe('missing sound', () => {
     expect(viewer.select(selectFaults)).toMatchObject([{ body: 'Sound stopped arriving from the Camera.' }]);
   });
 
+  test('is a fault when packets arrive and playout has stopped', async () => {
+    const { viewer, clock } = await createLiveSession();
+
+    for (const connection of viewer.services.webRtc.getOpenConnections()) {
+      connection.getStats = async () => [
+        {
+          type: 'inbound-rtp',
+          kind: 'audio',
+          packetsReceived: clock.getMonotonicMs(),
+          jitterBufferEmittedCount: 0,
+        },
+      ];
+    }
+    await clock.advanceTime(6_500);
+
+    expect(viewer.select(selectFaults)).toMatchObject([{ id: 'audioLost' }]);
+  });
+
   test('is a fault when the microphone delivers only zeros', async () => {
     const { camera, viewer, clock } = await createLiveSession();
 

@@ -313,6 +313,26 @@ describe('a call on the Viewer', () => {
     ]);
   });
 
+  test('sounds the alarm after 30 minutes although the link is up', async () => {
+    const { viewer, clock } = await createLiveSession(NO_DETECTORS);
+    viewer.services.audioSession.isInterrupted.setValue(true);
+
+    await clock.advanceTime(30 * MINUTE_MS);
+
+    expect(viewer.select(selectFaults)).toMatchObject([{ id: 'audioOutputFailed' }]);
+    expect(viewer.services.alertOutput.isAlarmPlaying()).toBe(true);
+  });
+
+  test('raises no fault for the playout that it stops', async () => {
+    const { camera, viewer, clock } = await createLiveSession(NO_DETECTORS);
+    viewer.services.audioSession.isInterrupted.setValue(true);
+
+    camera.services.webRtc.setCaptureFrozen('audio', true);
+    await clock.advanceTime(MINUTE_MS);
+
+    expect(viewer.select(selectFaults)).toEqual([]);
+  });
+
   test('is followed by the alarm when the link does not return', async () => {
     const session = await createSuspendedSession();
     await session.clock.advanceTime(2 * MINUTE_MS);

@@ -10,7 +10,14 @@ import {
   type TestSession,
 } from '../../../test/support/sessions';
 import type { NetworkInterface } from '../../services/localNetwork';
-import { closeSession, endSession, openViewerScan, rescan, retryCameraSetup, scanCode } from './commands';
+import {
+  closeSession,
+  endSession,
+  openViewerScan,
+  resetScanner,
+  retryCameraSetup,
+  scanCode,
+} from './commands';
 import { selectPairingStep } from './pairingSlice';
 import { selectSessionRoute } from './selectors';
 import { selectSessionState } from './sessionSlice';
@@ -204,7 +211,7 @@ describe('the hotspot hint', () => {
     await scanText(session, code, 15_000);
     session.camera.host.setLinkUp(true);
 
-    session.viewer.dispatch(rescan());
+    session.viewer.dispatch(resetScanner());
     await scanText(session, code);
 
     expect(session.viewer.select(selectSessionState)).toBe('paired');

@@ -15,6 +15,8 @@ interface ViewerState {
   isDimmed: boolean;
   isTalkPressed: boolean;
   hasTalkFailed: boolean;
+  /** True once a pause has lasted longer than `PAUSED_OUTAGE_TIMEOUT_MS`. */
+  isPauseOverdue: boolean;
 }
 
 const initialState: ViewerState = {
@@ -25,6 +27,7 @@ const initialState: ViewerState = {
   isDimmed: false,
   isTalkPressed: false,
   hasTalkFailed: false,
+  isPauseOverdue: false,
 };
 
 export const viewerSlice = createSlice({
@@ -39,6 +42,9 @@ export const viewerSlice = createSlice({
     },
     detectionStallChanged(viewer, { payload }: PayloadAction<boolean>) {
       viewer.isDetectionStalled = payload;
+    },
+    pauseOverdueChanged(viewer, { payload }: PayloadAction<boolean>) {
+      viewer.isPauseOverdue = payload;
     },
     muteChanged(viewer, { payload }: PayloadAction<boolean>) {
       viewer.isMuted = payload;
@@ -72,6 +78,7 @@ export const {
   videoFreshnessChanged,
   audioFreshnessChanged,
   detectionStallChanged,
+  pauseOverdueChanged,
   muteChanged,
   dimChanged,
   talkPressed,

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../features/hooks';
-import { rescan } from '../../features/session/commands';
+import { resetScanner } from '../../features/session/commands';
 import { selectPairingStep, type PairingStep } from '../../features/session/pairingSlice';
 import { useServices } from '../../services/ServicesContext';
 import { Button } from '../../ui/Button';
@@ -48,7 +48,7 @@ export function ViewerScanScreen() {
   const problem = pairing.step === 'scanning' ? pairing.problem : null;
   const needsHotspot = problem === 'blocked' || problem === 'unsupportedAddress';
   const isRefused = problem !== null && !needsHotspot;
-  const rescanButton = <Button icon={ScanLine} label="Rescan" onPress={() => dispatch(rescan())} />;
+  const rescanButton = <Button icon={ScanLine} label="Rescan" onPress={() => dispatch(resetScanner())} />;
   const settingsButton = <Button label="Open Settings" onPress={() => permissions.openWifiSettings()} />;
 
   return (

@@ -14,7 +14,7 @@ import { TALK_REPEAT_INTERVAL_MS } from '../timeouts';
 const PRESS_TIMEOUT_MS = 3 * TALK_REPEAT_INTERVAL_MS;
 /** Lets the last word leave the jitter buffer and the speaker before the microphone is unmuted. */
 const RELEASE_DELAY_MS = 250;
-const PACKET_POLL_INTERVAL_MS = 100;
+const PLAYOUT_POLL_INTERVAL_MS = 100;
 
 interface CameraTalkOptions {
   credentials: SessionCredentials;
@@ -57,26 +57,26 @@ export function createCameraTalk(
     return newPeer;
   }
 
-  /** Reports speech as audible only while its packets arrive. */
-  function watchPackets(watchScope: CleanupScope): void {
+  /** Reports speech as audible only while its samples are played. */
+  function watchPlayout(watchScope: CleanupScope): void {
     const reportAudible = (isTalkAudible: boolean) => store.dispatch(cameraStatusChanged({ isTalkAudible }));
     const silenceWatchdog = createWatchdog(clock, () => reportAudible(false));
-    let previousPacketCount = Infinity;
+    let previousSampleCount = Infinity;
 
-    async function samplePackets(): Promise<void> {
+    async function readPlayout(): Promise<void> {
       const counters = await peer?.readCounters().catch(() => undefined);
       if (counters === undefined || watchScope.isDisposed()) return;
-      if (counters.audioPacketCount > previousPacketCount) {
+      if (counters.playedSampleCount > previousSampleCount) {
         reportAudible(true);
         silenceWatchdog.restart(TALK_REPEAT_INTERVAL_MS);
       }
-      previousPacketCount = counters.audioPacketCount;
+      previousSampleCount = counters.playedSampleCount;
     }
 
-    void samplePackets();
+    void readPlayout();
     watchScope.add(() => reportAudible(false));
     watchScope.add(silenceWatchdog.stop);
-    watchScope.add(clock.setInterval(() => void samplePackets(), PACKET_POLL_INTERVAL_MS));
+    watchScope.add(clock.setInterval(() => void readPlayout(), PLAYOUT_POLL_INTERVAL_MS));
   }
 
   function beginPress(): void {
@@ -90,7 +90,7 @@ export function createCameraTalk(
     captureTap.setMicrophoneMuted(true);
     pressScope.add(() => peer?.setVolume(0));
     peer?.setVolume(1);
-    watchPackets(pressScope);
+    watchPlayout(pressScope);
   }
 
   function endPress(): void {

@@ -37,17 +37,18 @@ export function startMediaMonitor(
   let isVideoExpected = true;
 
   async function pollCounters(): Promise<void> {
-    const viewer = selectViewer(store.getState());
+    const { viewer, session } = store.getState();
     pollTimer.restart(viewer.video === 'awaited' ? AWAITING_POLL_INTERVAL_MS : POLL_INTERVAL_MS);
-    if (viewer.isTalkPressed) audio.postponeFailure();
+    // A call stops playout on iOS, which the pause already reports.
+    if (viewer.isTalkPressed || session.isPaused) audio.postponeFailure();
 
     // A failed read adds no sample, so both trackers decay as they do without media.
     const counters = await peer.readCounters().catch(() => null);
     if (counters === null || scope.isDisposed()) return;
     video.addSample(counters.decodedFrameCount);
-    audio.addSample(counters.audioPacketCount);
+    audio.addSample(counters.playedSampleCount);
     const { video: videoFreshness, audio: audioFreshness } = selectViewer(store.getState());
-    if (videoFreshness === 'fresh' || audioFreshness === 'fresh') {
+    if (videoFreshness === 'fresh' || audioFreshness === 'fresh' || session.isPaused) {
       restartWatchdog.restart(RESTART_INTERVAL_MS);
     }
   }

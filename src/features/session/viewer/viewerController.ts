@@ -134,7 +134,7 @@ export function createViewerController(context: SessionContext): ViewerControlle
   return {
     role: 'viewer',
     scanCode,
-    rescan() {
+    resetScanner() {
       if (selectSessionState(store.getState()) !== 'waiting') return;
       lastScannedText = null;
       failPairing(null);

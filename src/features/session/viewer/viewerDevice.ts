@@ -6,7 +6,8 @@ import { audioOutputSampled, deviceChanged } from '../deviceSlice';
 import type { ViewerLink } from '../link';
 import type { SessionContext } from '../sessionContext';
 import { pauseChanged, selectIsStarted } from '../sessionSlice';
-import { LINK_TIMEOUT_MS } from '../timeouts';
+import { LINK_TIMEOUT_MS, PAUSED_OUTAGE_TIMEOUT_MS } from '../timeouts';
+import { pauseOverdueChanged } from '../viewerSlice';
 
 const OUTPUT_POLL_INTERVAL_MS = 1_000;
 
@@ -60,6 +61,18 @@ export function followAudioInterruptions(
       setPaused(isInterrupted.getValue());
       startedScope.add(isInterrupted.subscribe(handleInterruptionChange));
     }),
+  );
+
+  scope.add(
+    runWhile(
+      store,
+      ({ session }) => session.isPaused,
+      (pauseScope) => {
+        const setOverdue = (isOverdue: boolean) => store.dispatch(pauseOverdueChanged(isOverdue));
+        pauseScope.add(() => setOverdue(false));
+        pauseScope.add(services.clock.setTimeout(() => setOverdue(true), PAUSED_OUTAGE_TIMEOUT_MS));
+      },
+    ),
   );
 
   return {
