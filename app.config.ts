@@ -6,6 +6,7 @@ const ACCENT_COLOR = '#FFBF6B';
 
 const CAMERA_USAGE = 'The camera shows your child to your other device, and scans the pairing code.';
 const MICROPHONE_USAGE = 'The microphone lets you hear your child, and talk to them from your other device.';
+const MOTION_USAGE = 'The motion sensor keeps the picture upright however this device stands.';
 const LOCAL_NETWORK_USAGE = 'Your two devices connect directly over Wi-Fi. Nothing is sent to the internet.';
 
 /** Permissions that the Expo template or a library adds and the app does not use. */
@@ -70,6 +71,7 @@ const config: ExpoConfig = {
     infoPlist: {
       NSCameraUsageDescription: CAMERA_USAGE,
       NSMicrophoneUsageDescription: MICROPHONE_USAGE,
+      NSMotionUsageDescription: MOTION_USAGE,
       NSLocalNetworkUsageDescription: LOCAL_NETWORK_USAGE,
       UIBackgroundModes: ['audio'],
     },

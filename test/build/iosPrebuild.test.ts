@@ -25,13 +25,14 @@ beforeAll(() => {
   linkedPackages = findLinkedPackages('ios');
 });
 
-test('explains exactly the camera, local network and microphone permissions', () => {
+test('explains exactly the camera, local network, microphone and motion permissions', () => {
   const usageEntries = Object.entries(readPlist('Info.plist')).filter(([key]) => key.includes('Usage'));
 
   expect(Object.fromEntries(usageEntries)).toEqual({
     NSCameraUsageDescription: expect.stringContaining('shows your child'),
     NSLocalNetworkUsageDescription: expect.stringContaining('connect directly'),
     NSMicrophoneUsageDescription: expect.stringContaining('hear your child'),
+    NSMotionUsageDescription: expect.stringContaining('picture upright'),
   });
 });
 
