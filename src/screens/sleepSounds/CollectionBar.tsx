@@ -4,14 +4,13 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../features/hooks';
 import { selectIsImporting } from '../../features/sounds/soundsSlice';
 import { Icon } from '../../ui/Icon';
-import { layoutStyles } from '../../ui/layout';
+import { layoutStyles, useIsNarrowScreen } from '../../ui/layout';
 import { pillStyle } from '../../ui/Pill';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
 import { colors, sizes } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useIsLargeText } from '../../ui/typography';
-import { useIsNarrow } from './useIsNarrow';
 
 const COLLECTION_OPTIONS = [
   { value: 'bundled', label: 'Library' },
@@ -29,7 +28,7 @@ interface CollectionBarProps {
 export function CollectionBar({ collection, onCollectionChange, onImport }: CollectionBarProps) {
   const isImporting = useAppSelector(selectIsImporting);
   const isLargeText = useIsLargeText();
-  const hasLabel = !useIsNarrow() && !isLargeText;
+  const hasLabel = !useIsNarrowScreen() && !isLargeText;
 
   return (
     <View style={layoutStyles.row}>

@@ -10,14 +10,13 @@ import { selectImportedTracks } from '../../features/sounds/soundsSlice';
 import { formatDuration } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
-import { layoutStyles } from '../../ui/layout';
+import { layoutStyles, useIsNarrowScreen } from '../../ui/layout';
 import { DividedList } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { colors, radii, sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { TrackArtwork } from '../../ui/TrackTile';
 import { useIsLargeText } from '../../ui/typography';
-import { useIsNarrow } from './useIsNarrow';
 import { useTrackSelection } from './useTrackSelection';
 
 interface TrackActions {
@@ -30,7 +29,7 @@ function ImportedSoundRow({ track, onRename, onDelete }: { track: ImportedTrack 
   const isSelected = selection.selectedTrack.id === track.id;
   const isPlaying = isSelected && selection.isPlaying;
   const isLargeText = useIsLargeText();
-  const hasArtwork = !useIsNarrow() && !isLargeText;
+  const hasArtwork = !useIsNarrowScreen() && !isLargeText;
   const duration =
     track.durationSec === null ? null : formatDuration(Math.max(1, Math.round(track.durationSec)));
   const subtitle = isPlaying ? 'Playing' : duration;

@@ -17,7 +17,7 @@ import {
 import { formatClock } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
-import { layoutStyles, useScreenPadding } from '../../ui/layout';
+import { layoutStyles, useIsNarrowScreen, useScreenPadding } from '../../ui/layout';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
@@ -25,7 +25,6 @@ import { useIsLargeText } from '../../ui/typography';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { VolumeSlider } from '../../ui/VolumeSlider';
 import { useElapsedSeconds } from '../shared/useElapsedSeconds';
-import { useIsNarrow } from './useIsNarrow';
 import { useTrackSelection } from './useTrackSelection';
 
 const PLAY_BUTTON_SIZE = 64;
@@ -58,7 +57,7 @@ function PlaybackStatus() {
 function TimerControl() {
   const dispatch = useAppDispatch();
   const timerMinutes = useAppSelector(selectTimerMinutes);
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrowScreen();
   const isLargeText = useIsLargeText();
   const options = TIMER_OPTIONS_MINUTES.map((minutes) => ({
     value: minutes,
