@@ -6,7 +6,7 @@ import type { Unsubscribe } from '../../services/observable';
 export const MERGE_WINDOW_MS = 30_000;
 const UPDATE_INTERVAL_MS = 1_000;
 
-const MOMENT_TEXTS: Record<MomentType, string> = {
+export const MOMENT_TEXTS: Record<MomentType, string> = {
   cry: 'Crying',
   loudSound: 'Loud sound',
   motion: 'Motion',
