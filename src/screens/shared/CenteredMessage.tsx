@@ -30,7 +30,7 @@ export function CenteredMessage({ icon, title, message }: CenteredMessageProps) 
 const styles = StyleSheet.create({
   message: {
     flexGrow: 1,
-    maxWidth: 300,
+    maxWidth: 264,
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',

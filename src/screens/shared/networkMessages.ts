@@ -1,6 +1,6 @@
 export const NO_NETWORK_MESSAGE = {
   title: 'Connect to Wi-Fi or join a hotspot',
-  message: 'Both phones need the same network. It doesn’t need internet.',
+  message: 'Both phones need the same network. It\u00A0doesn’t need internet.',
 };
 
 export const UNSUPPORTED_NETWORK_MESSAGE = {

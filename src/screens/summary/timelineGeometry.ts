@@ -9,7 +9,7 @@ export interface Span {
   end: number;
 }
 
-export interface TimelineGeometry {
+interface TimelineGeometry {
   gaps: Span[];
   /** The monitored spans between `gaps`. */
   segments: Span[];

@@ -8,7 +8,7 @@ import { selectCameraStatus } from '../../features/session/cameraStatusSlice';
 import { selectMomentCount } from '../../features/session/momentsSlice';
 import { Icon, type IconComponent } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
-import { colors, radii, spacing } from '../../ui/tokens';
+import { colors, radii } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { isSoothing } from './sootheLabels';
 

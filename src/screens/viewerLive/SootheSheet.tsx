@@ -11,6 +11,7 @@ import type { SootheRequest } from '../../protocol/controlMessage';
 import { Button } from '../../ui/Button';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
 import { sizes, spacing } from '../../ui/tokens';
 import { TrackTile } from '../../ui/TrackTile';
 import { useIsLargeText } from '../../ui/typography';
@@ -97,11 +98,15 @@ export function SootheSheet({ onClose }: { onClose(): void }) {
         value={selection.volume}
         onChange={(volume) => changeSelection({ volume })}
       />
+      <Text variant="caption" color="textSecondary" isCentered style={styles.caution}>
+        Keep it low. Loud sound can hide crying from alerts.
+      </Text>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
+  caution: { marginTop: -spacing.xs, pointerEvents: 'none' },
   tracks: { flexGrow: 0, marginHorizontal: -sizes.screenMargin },
   trackRow: { gap: 14, paddingHorizontal: sizes.screenMargin, paddingTop: 6, paddingBottom: spacing.xs },
 });
