@@ -20,6 +20,7 @@ export interface ReceivingPeer {
   handleSignal(signal: Signal): void;
   /** Asks the sending end to restart ICE. */
   requestRestart(): void;
+  requestKeyFrame(): void;
   setVolume(volume: number): void;
   readCounters(): Promise<ReceiveCounters>;
   close(): void;
@@ -80,6 +81,7 @@ export function createReceivingPeer(options: ReceivingPeerOptions): ReceivingPee
     setRoute: peer.setRoute,
     handleSignal: (signal) => peer.enqueueOperation(() => applySignal(signal)),
     requestRestart: () => sendSignal({ connection: name, generation, kind: 'restartRequest' }),
+    requestKeyFrame: () => sendSignal({ connection: name, generation, kind: 'keyFrameRequest' }),
     setVolume(newVolume) {
       volume = newVolume;
       applyVolume();

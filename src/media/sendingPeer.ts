@@ -70,6 +70,7 @@ export function createSendingPeer(options: SendingPeerOptions): SendingPeer {
 
   async function applySignal(signal: Signal): Promise<void> {
     if (signal.kind === 'restartRequest') return sendOffer();
+    if (signal.kind === 'keyFrameRequest') return restartVideoEncoder();
     if (signal.generation !== generation) return;
     if (signal.kind === 'candidate') return peer.addRemoteCandidate(signal);
     await peer.setRemoteDescription({

@@ -26,6 +26,7 @@ const signalSchema = v.variant('kind', [
     sdpMLineIndex: v.nullable(countSchema),
   }),
   v.object({ ...signalFields, kind: v.literal('restartRequest') }),
+  v.object({ ...signalFields, kind: v.literal('keyFrameRequest') }),
 ]);
 
 /** `cancelled` ends a pairing that was not started. `alreadyPaired` refuses a second Viewer. */

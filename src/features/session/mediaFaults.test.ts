@@ -1,4 +1,4 @@
-import { createIdleDevices, createLiveSession } from '../../../test/support/sessions';
+import { createIdleDevices, createLiveSession, type TestApp } from '../../../test/support/sessions';
 import { selectFaults } from '../alerts/faults';
 import { selectWarnings } from '../alerts/warnings';
 import { selectCameraStatus } from './cameraStatusSlice';
@@ -7,6 +7,34 @@ import { selectIsVideoFresh, selectLiveStatus } from './selectors';
 import { talkReleased } from './viewerSlice';
 
 const createSilence = (sampleCount: number) => new Float32Array(sampleCount);
+
+describe('a key frame', () => {
+  function getEncoderRestartCount(camera: TestApp): number | undefined {
+    const transceivers = camera.services.webRtc.getOpenConnections()[0]?.getTransceivers();
+    return transceivers?.find(({ kind }) => kind === 'video')?.encoderRestartCount;
+  }
+
+  test('is requested once when audio returns from a short outage without video', async () => {
+    const { camera, network, clock } = await createLiveSession();
+    camera.services.webRtc.setCaptureFrozen('video', true);
+    network.setMediaBlocked(true);
+    await clock.advanceTime(3_000);
+
+    network.setMediaBlocked(false);
+    await clock.advanceTime(3_000);
+
+    expect(getEncoderRestartCount(camera)).toBe(1);
+  });
+
+  test('is not requested for frozen video while audio continues', async () => {
+    const { camera, clock } = await createLiveSession();
+
+    camera.services.webRtc.setCaptureFrozen('video', true);
+    await clock.advanceTime(6_000);
+
+    expect(getEncoderRestartCount(camera)).toBe(0);
+  });
+});
 
 describe('frozen video while pongs continue', () => {
   test('is covered and no longer labelled live within 2.5 s, and audio continues', async () => {

@@ -29,9 +29,11 @@ export function startMediaMonitor(
   const video = createFreshnessTracker(clock, VIDEO_FAILURE_TIMEOUT_MS, (freshness) =>
     store.dispatch(videoFreshnessChanged(freshness)),
   );
-  const audio = createFreshnessTracker(clock, AUDIO_FAILURE_TIMEOUT_MS, (freshness) =>
-    store.dispatch(audioFreshnessChanged(freshness)),
-  );
+  const audio = createFreshnessTracker(clock, AUDIO_FAILURE_TIMEOUT_MS, (freshness) => {
+    store.dispatch(audioFreshnessChanged(freshness));
+    // Audio that returns alone marks the end of an outage that was too short for an ICE restart.
+    if (freshness === 'fresh' && selectViewer(store.getState()).video === 'stale') peer.requestKeyFrame();
+  });
   const pollTimer = createWatchdog(clock, () => void pollCounters());
   const restartWatchdog = createWatchdog(clock, requestRestart);
   let isVideoExpected = true;
