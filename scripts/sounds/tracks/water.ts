@@ -40,7 +40,7 @@ export function synthesizeRain(random: Random): Signal {
     [limitCrest(nearDrops, 20), -2],
     [puddleDrops, -13],
   );
-  // Crying is strongest from 1 to 4 kHz. Without this dip the rain hides it from the Camera's detector.
+  // Hearing is most sensitive from 1 to 4 kHz, so a dip there softens the patter.
   const softRain = applyFilters(rain, createResonance(2_200, 0.6, -8), createLowPass(8_000));
   return addGainDrift(random, addReverb(softRain, 0.5, 5_000, -12), 7, 0.18);
 }
