@@ -1,7 +1,7 @@
 import { type CapturedFrame, TAP_SAMPLE_RATE_HZ } from '../../src/services/captureTap';
 
-export const FRAME_WIDTH = 64;
-export const FRAME_HEIGHT = 36;
+const FRAME_WIDTH = 64;
+const FRAME_HEIGHT = 36;
 
 /** A seeded generator of approximately normal values with mean 0 and standard deviation 1. */
 export function createNormalGenerator(seed: number): () => number {

@@ -1,5 +1,5 @@
 /** The level of digital silence. */
-export const SILENCE_DB = -120;
+const SILENCE_DB = -120;
 const METER_FLOOR_DB = -70;
 const METER_CEILING_DB = -15;
 
