@@ -1,4 +1,5 @@
 import type { Signal } from '../protocol/controlMessage';
+import { createSerialQueue } from '../services/serialQueue';
 import type {
   FrameCryptor,
   FrameCryptorOptions,
@@ -40,12 +41,12 @@ export interface Peer {
 
 export function createPeer({ webRtc, name, key, sendSignal, onDecryptFailure, onError }: PeerOptions): Peer {
   const connection = webRtc.createPeerConnection({ iceServers: [], bundlePolicy: 'max-bundle' });
+  const enqueueTask = createSerialQueue();
   const cryptors: FrameCryptor[] = [];
   const unsentCandidates: IceCandidate[] = [];
   let route: Route | null = null;
   /** The generation of the current local description, or null until that has been sent. */
   let sentGeneration: number | null = null;
-  let lastOperation = Promise.resolve();
   let isClosed = false;
 
   function sendCandidates(): void {
@@ -85,7 +86,9 @@ export function createPeer({ webRtc, name, key, sendSignal, onDecryptFailure, on
       route = newRoute;
     },
     enqueueOperation(operation) {
-      lastOperation = lastOperation.then(() => (isClosed ? undefined : operation())).catch(reportError);
+      void enqueueTask(async () => {
+        if (!isClosed) await operation().catch(reportError);
+      });
     },
     async attachCryptor(attach) {
       if (isClosed) throw new Error(`Peer connection ${name} is closed and its key is zeroed`);

@@ -2,7 +2,7 @@ import { AppRegistry, Platform } from 'react-native';
 
 import { requireForegroundServiceModule } from '../../modules/foreground-service';
 import type { BackgroundActivity, BackgroundService } from '../services/background';
-import { createSerialQueue } from './serialQueue';
+import { createSerialQueue } from '../services/serialQueue';
 
 const HEADLESS_TASK_KEY = 'KeepTimersRunning';
 

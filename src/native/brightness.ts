@@ -2,8 +2,8 @@ import * as Brightness from 'expo-brightness';
 import { AppState, Platform } from 'react-native';
 
 import type { DisplayService } from '../services/display';
+import { createSerialQueue } from '../services/serialQueue';
 import { logRejection } from './logRejection';
-import { createSerialQueue } from './serialQueue';
 
 type BrightnessSetter = DisplayService['setBrightness'];
 

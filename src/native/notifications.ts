@@ -2,9 +2,9 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import type { LocalNotification, NotificationService } from '../services/alerts';
+import { createSerialQueue } from '../services/serialQueue';
 import { ALARM_SOUND_NAME } from './alertSounds';
 import { logRejection } from './logRejection';
-import { createSerialQueue } from './serialQueue';
 
 const ALARM_SOUND_FILE_NAME = `${ALARM_SOUND_NAME}.wav`;
 

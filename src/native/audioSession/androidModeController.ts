@@ -1,8 +1,8 @@
 import { requireAudioSessionModule } from '../../../modules/audio-session';
 import type { Clock } from '../../services/clock';
 import { createObservableValue, type Unsubscribe } from '../../services/observable';
+import { createSerialQueue } from '../../services/serialQueue';
 import { logRejection } from '../logRejection';
-import { createSerialQueue } from '../serialQueue';
 import { configureExpoAudio, isSessionMode, type ModeController } from './modeController';
 
 /** Android reports changes of the audio mode only from version 12. */

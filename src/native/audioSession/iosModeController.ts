@@ -10,9 +10,9 @@ import type { AudioMode } from '../../services/audioSession';
 import type { BackgroundService } from '../../services/background';
 import type { Clock } from '../../services/clock';
 import { createObservableValue, type Unsubscribe } from '../../services/observable';
+import { createSerialQueue } from '../../services/serialQueue';
 import { ALERT_SOUND_NAME } from '../alertSounds';
 import { logRejection } from '../logRejection';
-import { createSerialQueue } from '../serialQueue';
 import { configureExpoAudio, isSessionMode, type ModeController } from './modeController';
 
 const ACTIVATION_RETRY_DELAY_MS = 2_000;

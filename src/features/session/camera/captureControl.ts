@@ -1,4 +1,5 @@
 import { configureRoomCapture } from '../../../media/capture';
+import { createSerialQueue } from '../../../services/serialQueue';
 import type { FacingMode, MediaStream } from '../../../services/webRtc';
 import type { CleanupScope } from '../../cleanupScope';
 import { cameraStatusChanged, selectCameraStatus } from '../cameraStatusSlice';
@@ -17,19 +18,19 @@ export function createCaptureControl(
   scope: CleanupScope,
   capture: MediaStream,
 ): CaptureControl {
-  let lastChange = Promise.resolve();
+  const enqueueTask = createSerialQueue();
+
+  async function applyConfiguration(requestedFacingMode?: FacingMode): Promise<void> {
+    if (scope.isDisposed()) return;
+    const status = selectCameraStatus(store.getState());
+    const facingMode = requestedFacingMode ?? status.facingMode;
+    await configureRoomCapture(capture, facingMode, status.thermal);
+    if (!scope.isDisposed()) store.dispatch(cameraStatusChanged({ facingMode }));
+  }
 
   function configureCapture(requestedFacingMode?: FacingMode): void {
-    lastChange = lastChange
-      .then(async () => {
-        const status = selectCameraStatus(store.getState());
-        const facingMode = requestedFacingMode ?? status.facingMode;
-        if (scope.isDisposed()) return;
-        await configureRoomCapture(capture, facingMode, status.thermal);
-        if (!scope.isDisposed()) store.dispatch(cameraStatusChanged({ facingMode }));
-      })
-      // A rejected change leaves the capture as it was. If it stopped instead, the Viewer raises a fault.
-      .catch(() => undefined);
+    // A rejected change leaves the capture as it was. If it stopped instead, the Viewer raises a fault.
+    enqueueTask(() => applyConfiguration(requestedFacingMode)).catch(() => undefined);
   }
 
   function sampleThermalState(): void {

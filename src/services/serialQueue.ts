@@ -1,4 +1,4 @@
-export type SerialQueue = (task: () => Promise<unknown>) => Promise<void>;
+type SerialQueue = (task: () => Promise<unknown>) => Promise<void>;
 
 /** Returns a function that runs each task after the previous one has settled. */
 export function createSerialQueue(): SerialQueue {
