@@ -2,9 +2,9 @@ import type { Unsubscribe } from '../../services/observable';
 import type { Services } from '../../services/services';
 import type { SoundSource } from '../../services/soundPlayer';
 import { createCleanupScope } from '../cleanupScope';
+import { createLevelRamp } from '../levelRamp';
 import { observeState, type StoreApi } from '../store';
 import type { Track } from './catalog';
-import { createLevelRamp } from './levelRamp';
 import {
   fadeOutFinished,
   selectCurrentTrack,
@@ -44,7 +44,7 @@ export function startPlayerDriver(store: StoreApi, { clock, soundPlayer }: Servi
     const isNewTrack = track.id !== loadedTrackId;
     loadedTrackId = track.id;
     if (isNewTrack || !isPlayerRunning()) fade.setLevel(0);
-    fade.rampTo(1, FADE_IN_MS);
+    fade.startRamp(1, FADE_IN_MS);
     if (isNewTrack) soundPlayer.play(getSource(track));
     else if (!isPlayerRunning()) soundPlayer.resume();
   }
@@ -66,13 +66,13 @@ export function startPlayerDriver(store: StoreApi, { clock, soundPlayer }: Servi
     const track = selectCurrentTrack(store.getState());
     if (track === undefined || intent === 'stopped') stopPlayer();
     else if (intent === 'playing') playWithFadeIn(track);
-    else if (intent === 'fadingOut') fade.rampTo(0, fadeOutMs, () => store.dispatch(fadeOutFinished()));
+    else if (intent === 'fadingOut') fade.startRamp(0, fadeOutMs, () => store.dispatch(fadeOutFinished()));
     else pausePlayer();
   }
 
   function applyDucking(isDucked: boolean) {
     const level = isDucked ? DUCKED_LEVEL : 1;
-    if (isPlayerRunning()) ducking.rampTo(level, DUCK_RAMP_MS);
+    if (isPlayerRunning()) ducking.startRamp(level, DUCK_RAMP_MS);
     else ducking.setLevel(level);
   }
 

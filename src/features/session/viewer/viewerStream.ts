@@ -4,6 +4,7 @@ import type { Signal } from '../../../protocol/controlMessage';
 import { deriveMediaKey, type SessionCredentials } from '../../../protocol/credentials';
 import type { MediaTrack } from '../../../services/webRtc';
 import type { CleanupScope } from '../../cleanupScope';
+import { createLevelRamp } from '../../levelRamp';
 import type { RootState } from '../../rootReducer';
 import { selectSettings } from '../../settings/settingsSlice';
 import { observeState, runWhile } from '../../store';
@@ -16,8 +17,8 @@ import { startMediaMonitor, type MediaMonitor } from './mediaMonitor';
 /** Picture-in-picture is reported just after the app leaves the foreground. The delay spans that gap. */
 const VIDEO_PAUSE_DELAY_MS = 1_000;
 /** Both phones are in one room at Start, so the sound rises slowly enough to mute feedback. */
-const FADE_IN_STEP_COUNT = 10;
-const FADE_IN_STEP_INTERVAL_MS = 200;
+const FADE_IN_DURATION_MS = 1_800;
+const FADE_IN_START_VOLUME = 0.1;
 
 interface ViewerStreamOptions {
   credentials: SessionCredentials;
@@ -92,16 +93,10 @@ export function createViewerStream(
   }
 
   function fadeInAudio(audibleScope: CleanupScope): void {
-    let stepIndex = 0;
-    function raiseVolume(): void {
-      stepIndex += 1;
-      peer.setVolume(stepIndex / FADE_IN_STEP_COUNT);
-      if (stepIndex === FADE_IN_STEP_COUNT) stopFade();
-    }
-    const stopFade = clock.setInterval(raiseVolume, FADE_IN_STEP_INTERVAL_MS);
-    audibleScope.add(() => peer.setVolume(0));
-    audibleScope.add(stopFade);
-    raiseVolume();
+    const fade = createLevelRamp(clock, () => peer.setVolume(fade.getLevel()));
+    audibleScope.add(() => fade.setLevel(0));
+    fade.setLevel(FADE_IN_START_VOLUME);
+    fade.startRamp(1, FADE_IN_DURATION_MS);
   }
 
   scope.add(videoPauseTimer.stop);

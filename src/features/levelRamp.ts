@@ -1,5 +1,5 @@
-import type { Clock } from '../../services/clock';
-import type { Unsubscribe } from '../../services/observable';
+import type { Clock } from '../services/clock';
+import type { Unsubscribe } from '../services/observable';
 
 const STEP_INTERVAL_MS = 50;
 
@@ -8,7 +8,7 @@ export interface LevelRamp {
   /** Cancels a running ramp. */
   setLevel(level: number): void;
   /** Moves linearly from the current level. Replaces a running ramp, whose `onFinish` is never called. */
-  rampTo(targetLevel: number, durationMs: number, onFinish?: () => void): void;
+  startRamp(targetLevel: number, durationMs: number, onFinish?: () => void): void;
   cancel(): void;
 }
 
@@ -26,7 +26,7 @@ export function createLevelRamp(clock: Clock, onChange: () => void): LevelRamp {
   return {
     getLevel: () => currentLevel,
     setLevel,
-    rampTo(targetLevel, durationMs, onFinish) {
+    startRamp(targetLevel, durationMs, onFinish) {
       cancelInterval?.();
       const startLevel = currentLevel;
       const startMs = clock.getMonotonicMs();
