@@ -1,4 +1,4 @@
-import type { ObservableValue } from './observable';
+import type { ObservableValue, Unsubscribe } from './observable';
 
 export type BackgroundActivity = 'none' | 'sleepSounds' | 'viewer' | 'camera';
 
@@ -12,4 +12,14 @@ export interface BackgroundService {
   setActivity(activity: BackgroundActivity): Promise<void>;
   /** A system prompt or the notification shade over the app counts as `foreground`. */
   visibility: ObservableValue<AppVisibility>;
+}
+
+/** Calls `listener` each time the app returns to the foreground. */
+export function subscribeToForeground(
+  visibility: BackgroundService['visibility'],
+  listener: () => void,
+): Unsubscribe {
+  return visibility.subscribe((value) => {
+    if (value === 'foreground') listener();
+  });
 }

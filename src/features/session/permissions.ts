@@ -1,3 +1,4 @@
+import { subscribeToForeground } from '../../services/background';
 import type { PermissionKind } from '../../services/permissions';
 import type { CleanupScope } from '../cleanupScope';
 import { observeState, type AppThunk } from '../store';
@@ -53,11 +54,7 @@ export async function obtainPermissions(
     if (scope.isDisposed()) return;
   }
 
-  scope.add(
-    services.background.visibility.subscribe((visibility) => {
-      if (visibility === 'foreground') refreshStatuses(PERMISSION_KINDS);
-    }),
-  );
+  scope.add(subscribeToForeground(services.background.visibility, () => refreshStatuses(PERMISSION_KINDS)));
   let wasGranted = false;
   scope.add(
     observeState(store, selectPermissions, (statuses) => {

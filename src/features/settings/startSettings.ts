@@ -4,7 +4,7 @@ import { SENSITIVITIES } from '../../protocol/moment';
 import type { Unsubscribe } from '../../services/observable';
 import type { Services } from '../../services/services';
 import { defineRecord } from '../storage/storedRecord';
-import { type AppThunk, observeState, type StoreApi } from '../store';
+import { type AppThunk, type StoreApi, subscribeToState } from '../store';
 import { selectSettings, type Settings, settingsChanged, settingsSaveFinished } from './settingsSlice';
 
 const settingsRecord = defineRecord<Settings>({
@@ -28,9 +28,5 @@ export function saveSettings(): AppThunk {
 /** Loads the stored settings and stores each later change. Launching writes nothing. */
 export function startSettings(store: StoreApi, services: Services): Unsubscribe {
   store.dispatch(settingsChanged(settingsRecord.load(services.storage) ?? {}));
-  const loadedSettings = selectSettings(store.getState());
-
-  return observeState(store, selectSettings, (settings) => {
-    if (settings !== loadedSettings) store.dispatch(saveSettings());
-  });
+  return subscribeToState(store, selectSettings, () => store.dispatch(saveSettings()));
 }

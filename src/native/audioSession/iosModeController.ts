@@ -7,7 +7,7 @@ import {
 
 import { requireAudioSessionModule, type SessionCategory } from '../../../modules/audio-session';
 import type { AudioMode } from '../../services/audioSession';
-import type { BackgroundService } from '../../services/background';
+import { type BackgroundService, subscribeToForeground } from '../../services/background';
 import type { Clock } from '../../services/clock';
 import { createObservableValue, type Unsubscribe } from '../../services/observable';
 import { createSerialQueue } from '../../services/serialQueue';
@@ -154,9 +154,7 @@ export function createIosModeController(
   nativeModule.addListener('onAudioInterruptionEnd', resumeSession);
   nativeModule.addListener('onMediaServicesReset', () => enqueueRecovery(rebuildSession));
   // iOS does not always report the end of an interruption.
-  visibility.subscribe((value) => {
-    if (value === 'foreground') resumeSession();
-  });
+  subscribeToForeground(visibility, resumeSession);
 
   return {
     setMode: (nextMode) =>

@@ -2,6 +2,7 @@ import { selectLocalInterface, type InterfaceSelection } from '../../../protocol
 import { openControlListener, type ControlListener } from '../../../protocol/controlListener';
 import { generateCredentials } from '../../../protocol/credentials';
 import { createPairingCode, PAIRING_CODE_LIFETIME_MS } from '../../../protocol/pairingPayload';
+import { subscribeToForeground } from '../../../services/background';
 import type { MediaStream } from '../../../services/webRtc';
 import { createCleanupScope, type CleanupScope } from '../../cleanupScope';
 import { pairingStepChanged, type PairingStep } from '../pairingSlice';
@@ -139,10 +140,6 @@ export function startCameraPairing(
       if (!isWaiting()) reopenListener();
     }),
   );
-  scope.add(
-    background.visibility.subscribe((visibility) => {
-      if (visibility === 'foreground') reopenListener();
-    }),
-  );
+  scope.add(subscribeToForeground(background.visibility, reopenListener));
   followNetwork();
 }
