@@ -1,9 +1,7 @@
-import BellOff from 'lucide-react-native/icons/bell-off';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { silenceAlarm } from '../features/alerts/commands';
 import { selectAlarmingFault, selectFaults } from '../features/alerts/faults';
 import { useAppDispatch, useAppSelector } from '../features/hooks';
 import { closeSession } from '../features/session/commands';
@@ -11,6 +9,7 @@ import { selectIsViewerStarted } from '../features/session/selectors';
 import { selectIsStarted } from '../features/session/sessionSlice';
 import { talkReleased } from '../features/session/viewerSlice';
 import { EndConfirmationSheet } from '../screens/shared/EndConfirmationSheet';
+import { SilenceAlarmButton } from '../screens/shared/SilenceAlarmButton';
 import { useServices } from '../services/ServicesContext';
 import { Button } from '../ui/Button';
 import { HeroIllustration } from '../ui/HeroIllustration';
@@ -73,12 +72,7 @@ export function RenderErrorScreen({ onReload }: { onReload(): void }) {
       footer={
         <>
           {isAlarming ? (
-            <Button
-              label="Silence alarm"
-              variant="alarm"
-              icon={BellOff}
-              onPress={() => dispatch(silenceAlarm())}
-            />
+            <SilenceAlarmButton />
           ) : (
             <Button label="Reload" icon={RotateCcw} onPress={reloadScreens} />
           )}

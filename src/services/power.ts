@@ -4,6 +4,8 @@ export interface BatteryState {
   isCharging: boolean;
 }
 
+export const UNKNOWN_BATTERY: BatteryState = { level: null, isCharging: false };
+
 export type ThermalState = 'nominal' | 'high' | 'critical';
 
 export interface PowerService {

@@ -1,9 +1,8 @@
-import type { BatteryState } from '../../services/power';
+import { type BatteryState, UNKNOWN_BATTERY } from '../../services/power';
 import type { Services } from '../../services/services';
 import type { CleanupScope } from '../cleanupScope';
 
 const BATTERY_POLL_INTERVAL_MS = 5_000;
-const UNKNOWN_BATTERY: BatteryState = { level: null, isCharging: false };
 
 /** Calls `onChange` with the first reading and each different one. Android has no background battery events. */
 export function pollBattery(

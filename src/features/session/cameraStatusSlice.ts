@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { CameraHello, CameraStatus } from '../../protocol/controlMessage';
+import { UNKNOWN_BATTERY } from '../../services/power';
 import { sessionClosed } from './sessionSlice';
 
 /** On the Camera this is its own state. On the Viewer it is the state that the Camera last reported. */
@@ -11,7 +12,7 @@ interface CameraState {
 
 const initialState: CameraState = {
   status: {
-    battery: { level: null, isCharging: false },
+    battery: UNKNOWN_BATTERY,
     thermal: 'nominal',
     facingMode: 'environment',
     interruption: null,
@@ -42,9 +43,11 @@ export const cameraStatusSlice = createSlice({
   selectors: {
     selectCameraStatus: (camera) => camera.status,
     selectCameraLibrary: (camera) => camera.library,
+    selectOppositeFacingMode: (camera) => (camera.status.facingMode === 'user' ? 'environment' : 'user'),
   },
 });
 
 export const { cameraStatusChanged, cameraPlaybackChanged, cameraLibraryReceived } =
   cameraStatusSlice.actions;
-export const { selectCameraStatus, selectCameraLibrary } = cameraStatusSlice.selectors;
+export const { selectCameraStatus, selectCameraLibrary, selectOppositeFacingMode } =
+  cameraStatusSlice.selectors;

@@ -4,7 +4,7 @@ import type { AudioOutput } from '../../services/audioSession';
 import type { AppVisibility } from '../../services/background';
 import type { PermissionKind, PermissionStatus } from '../../services/permissions';
 import type { PictureInPictureState } from '../../services/pictureInPicture';
-import type { BatteryState } from '../../services/power';
+import { type BatteryState, UNKNOWN_BATTERY } from '../../services/power';
 import { sessionStarted } from './sessionSlice';
 
 /** The state of this device, as far as a session depends on it. */
@@ -32,7 +32,7 @@ const initialState: DeviceState = {
   },
   output: { volume: 1, route: 'speaker' },
   routeChangeCount: 0,
-  battery: { level: null, isCharging: false },
+  battery: UNKNOWN_BATTERY,
   hasAudioModeFailed: false,
   hasBackgroundActivityFailed: false,
 };

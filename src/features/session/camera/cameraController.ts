@@ -2,7 +2,7 @@ import { openRoomCapture } from '../../../media/capture';
 import { followValue } from '../../../services/observable';
 import { createCleanupScope } from '../../cleanupScope';
 import { pollBattery } from '../batteryPolling';
-import { cameraStatusChanged, selectCameraStatus } from '../cameraStatusSlice';
+import { cameraStatusChanged, selectCameraStatus, selectOppositeFacingMode } from '../cameraStatusSlice';
 import type { CameraController } from '../controllers';
 import { pairingStepChanged } from '../pairingSlice';
 import { obtainPermissions } from '../permissions';
@@ -50,10 +50,7 @@ export function createCameraController(context: SessionContext): CameraControlle
   return {
     role: 'camera',
     endSession: () => finishSession('user'),
-    flipCamera() {
-      const { facingMode } = selectCameraStatus(store.getState());
-      captureControl?.setFacingMode(facingMode === 'user' ? 'environment' : 'user');
-    },
+    flipCamera: () => captureControl?.setFacingMode(selectOppositeFacingMode(store.getState())),
     dispose: scope.dispose,
   };
 }

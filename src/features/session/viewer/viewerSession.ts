@@ -13,7 +13,7 @@ import type { CleanupScope } from '../../cleanupScope';
 import { selectIsUnlocked } from '../../entitlement/entitlementSlice';
 import { selectSettings } from '../../settings/settingsSlice';
 import { createWatchdog } from '../../watchdog';
-import { cameraLibraryReceived, cameraStatusChanged, selectCameraStatus } from '../cameraStatusSlice';
+import { cameraLibraryReceived, cameraStatusChanged, selectOppositeFacingMode } from '../cameraStatusSlice';
 import { createLink } from '../link';
 import { momentReceived } from '../momentsSlice';
 import type { SessionContext } from '../sessionContext';
@@ -178,8 +178,7 @@ export function createViewerSession(
     },
     requestSoothe: (body) => link.send({ t: 'soothe', body }),
     flipCamera() {
-      const { facingMode } = selectCameraStatus(store.getState());
-      link.send({ t: 'configure', body: { facingMode: facingMode === 'user' ? 'environment' : 'user' } });
+      link.send({ t: 'configure', body: { facingMode: selectOppositeFacingMode(store.getState()) } });
     },
   };
 }
