@@ -2,7 +2,7 @@ import { useTransition } from 'react';
 
 import { refreshTrial } from '../../src/features/entitlement/trialCommands';
 import type { MutableObservableValue } from '../../src/services/observable';
-import { useObservableValue } from '../../src/services/ServicesContext';
+import { useObservableValue } from '../../src/services/useObservableValue';
 import { FAKE_STORE_BEHAVIORS, type FakeStoreBehavior } from '../fakes/purchases';
 import type { Phone } from './phone';
 import { PHONE_NAMES, type Preview } from './preview';

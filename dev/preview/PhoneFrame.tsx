@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react';
 
 import type { Clock } from '../../src/services/clock';
 import type { Unsubscribe } from '../../src/services/observable';
-import { useObservableValue } from '../../src/services/ServicesContext';
+import { useObservableValue } from '../../src/services/useObservableValue';
 import type { Phone } from './phone';
 import type { PhoneName } from './preview';
 import { getSafeAreaInsets } from './safeArea';

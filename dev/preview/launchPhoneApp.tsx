@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 
 import { createApp } from '../../src/app/createApp';
-import { useObservableValue } from '../../src/services/ServicesContext';
+import { useObservableValue } from '../../src/services/useObservableValue';
 import type { ScannerViewProps } from '../../src/services/views';
 import { TextScaleContext } from '../../src/ui/typography';
 import { ScannerView } from '../browser/ScannerView';

@@ -4,8 +4,6 @@ import { requireLocalNetworkModule, type InterfaceAddress } from '../../modules/
 import type { LocalNetworkService, NetworkInterface } from '../services/localNetwork';
 import { createObservableValue, type Unsubscribe } from '../services/observable';
 
-export { getLocalNetworkPermission, requestLocalNetworkPermission } from './localNetworkPermission';
-
 /** An interface has such an address even when it has joined no network. */
 const IPV6_LINK_LOCAL_PATTERN = /^fe[89ab].:/i;
 

@@ -4,7 +4,7 @@ import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
 import type { PermissionKind, PermissionService, PermissionStatus } from '../services/permissions';
-import { getLocalNetworkPermission, requestLocalNetworkPermission } from './localNetwork';
+import { getLocalNetworkPermission, requestLocalNetworkPermission } from './localNetworkPermission';
 import { logRejection } from './logRejection';
 
 type PermissionReader = () => Promise<PermissionStatus>;
@@ -29,7 +29,7 @@ const PERMISSIONS: Record<PermissionKind, { getStatus: PermissionReader; request
     request: () => readStatus(Camera.requestMicrophonePermissionsAsync()),
   },
   localNetwork: {
-    getStatus: async () => getLocalNetworkPermission(),
+    getStatus: getLocalNetworkPermission,
     request: requestLocalNetworkPermission,
   },
   notifications: {

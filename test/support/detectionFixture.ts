@@ -1,10 +1,8 @@
 import { createLoopSource } from '../../dev/fakes/captureSources';
 import { createFakeCaptureTap } from '../../dev/fakes/captureTap';
 import { createManualClock } from '../../dev/fakes/manualClock';
-import {
-  createDetectionPipeline,
-  type DetectionStatus,
-} from '../../src/features/detection/detectionPipeline';
+import type { DetectionStatus } from '../../src/features/detection/detectionContext';
+import { createDetectionPipeline } from '../../src/features/detection/detectionPipeline';
 import type { DetectorName, Moment, MomentType, Sensitivity } from '../../src/protocol/moment';
 import type { CapturedFrame } from '../../src/services/captureTap';
 import type { Classification } from '../../src/services/classifiers';

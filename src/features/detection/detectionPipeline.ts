@@ -11,8 +11,6 @@ import { createMomentTracker } from './momentTracker';
 import { THRESHOLDS } from './sensitivity';
 import { startVideoAnalysis } from './video/videoAnalysis';
 
-export type { DetectionStatus };
-
 export interface DetectionPipelineOptions {
   services: DetectionServices;
   sessionId: string;

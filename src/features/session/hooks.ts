@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { useObservableValue } from '../../services/ServicesContext';
+import { useObservableValue } from '../../services/useObservableValue';
 import type { MediaStream } from '../../services/webRtc';
 import { useAppDispatch } from '../hooks';
 import type { SessionControllers } from './controllers';

@@ -1,4 +1,5 @@
-import { createClassifierSupervisor, getConfidence } from '../classifierSupervisor';
+import { createClassifierSupervisor } from '../classifierSupervisor';
+import { getConfidence } from '../confidence';
 import type { DetectionContext } from '../detectionContext';
 import type { TimeSpan } from '../momentTracker';
 import { createBandLevelMeter } from './bandLevels';

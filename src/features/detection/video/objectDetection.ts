@@ -1,6 +1,7 @@
 import type { CapturedFrame } from '../../../services/captureTap';
 import { type Classification, IMAGE_INPUT_SIZE, type ImageClass } from '../../../services/classifiers';
-import { createClassifierSupervisor, getConfidence } from '../classifierSupervisor';
+import { createClassifierSupervisor } from '../classifierSupervisor';
+import { getConfidence } from '../confidence';
 import type { DetectionContext } from '../detectionContext';
 import { createFrameReader } from './frameReader';
 import { createPresenceTracker } from './presenceTracker';

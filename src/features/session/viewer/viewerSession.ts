@@ -19,10 +19,11 @@ import { momentReceived } from '../momentsSlice';
 import type { SessionContext } from '../sessionContext';
 import { selectSessionState, sessionStarted, timeLimitApproached, type EndReason } from '../sessionSlice';
 import { PING_INTERVAL_MS, SESSION_TIME_LIMIT_MS, TIME_LIMIT_NOTICE_MS } from '../timeouts';
+import { followAudioInterruptions } from './audioInterruptions';
 import { startDetectionMonitor } from './detectionMonitor';
 import { startSoundHistory, type SoundHistory } from './soundHistory';
 import { createViewerConnector } from './viewerConnector';
-import { followAudioInterruptions, sampleViewerDevice } from './viewerDevice';
+import { sampleViewerDevice } from './viewerDevice';
 import { createViewerStream } from './viewerStream';
 import { createViewerTalk } from './viewerTalk';
 
