@@ -10,8 +10,6 @@ import { createFakePermissions } from './permissions';
 import { createFakePictureInPicture } from './pictureInPicture';
 import { createFakePower } from './power';
 
-export type DeviceFakes = ReturnType<typeof createDeviceFakes>;
-
 /** The hardware and OS services of one device, keyed as in `Services`. */
 export function createDeviceFakes(clock: Clock) {
   const permissions = createFakePermissions();

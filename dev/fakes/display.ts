@@ -1,4 +1,4 @@
-import type { DisplayService, HapticKind } from '../../src/services/display';
+import type { DisplayService } from '../../src/services/display';
 
 export interface DisplayState {
   isKeptAwake: boolean;
@@ -9,8 +9,6 @@ export interface DisplayState {
 
 export interface FakeDisplay extends DisplayService {
   getState(): DisplayState;
-  /** Every haptic played so far, oldest first. */
-  getHaptics(): HapticKind[];
   set24HourClock(isEnabled: boolean): void;
 }
 
@@ -21,7 +19,6 @@ export function createFakeDisplay(): FakeDisplay {
     isRotationAllowed: false,
     isSplashScreenVisible: true,
   };
-  const haptics: HapticKind[] = [];
   let is24HourClockEnabled = false;
 
   return {
@@ -37,12 +34,9 @@ export function createFakeDisplay(): FakeDisplay {
     hideSplashScreen() {
       state.isSplashScreenVisible = false;
     },
-    playHaptic(kind) {
-      haptics.push(kind);
-    },
+    playHaptic() {},
     uses24HourClock: () => is24HourClockEnabled,
     getState: () => ({ ...state }),
-    getHaptics: () => [...haptics],
     set24HourClock(isEnabled) {
       is24HourClockEnabled = isEnabled;
     },

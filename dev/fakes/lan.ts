@@ -23,8 +23,6 @@ export interface Lan {
   addHost(address: string): LanHost;
   canReach(from: string, to: string): boolean;
   setDirectionBlocked(from: string, to: string, isBlocked: boolean): void;
-  /** Calls `listener` when a link or a direction changes. */
-  subscribe(listener: () => void): Unsubscribe;
   /** Calls `listener` for each write, as a packet capture would see it. */
   subscribeToTraffic(listener: (write: LanWrite) => void): Unsubscribe;
 }
@@ -49,7 +47,6 @@ const FIRST_EPHEMERAL_PORT = 49_152;
 export function createLan(clock: Clock): Lan {
   const hosts = new Map<string, Host>();
   const blockedDirections = new Set<string>();
-  const reachabilityListeners = new Set<() => void>();
   const trafficListeners = new Set<(write: LanWrite) => void>();
   const deliveries: Delivery[] = [];
   let isFlushScheduled = false;
@@ -77,11 +74,6 @@ export function createLan(clock: Clock): Lan {
   function enqueueDelivery(deliver: () => void, isDeliverable = () => true) {
     deliveries.push({ deliver, isDeliverable });
     if (isDeliverable()) scheduleFlush();
-  }
-
-  function notifyReachabilityChanged() {
-    if (deliveries.length > 0) scheduleFlush();
-    for (const listener of [...reachabilityListeners]) listener();
   }
 
   function openSocket(host: Host, remoteAddress: string): LanSocket {
@@ -171,7 +163,7 @@ export function createLan(clock: Clock): Lan {
         },
         setLinkUp(isUp) {
           host.isLinkUp = isUp;
-          notifyReachabilityChanged();
+          if (deliveries.length > 0) scheduleFlush();
         },
         corruptNextWrite() {
           host.corruptsNextWrite = true;
@@ -183,11 +175,7 @@ export function createLan(clock: Clock): Lan {
     setDirectionBlocked(from, to, isBlocked) {
       if (isBlocked) blockedDirections.add(`${from}>${to}`);
       else blockedDirections.delete(`${from}>${to}`);
-      notifyReachabilityChanged();
-    },
-    subscribe(listener) {
-      reachabilityListeners.add(listener);
-      return () => void reachabilityListeners.delete(listener);
+      if (deliveries.length > 0) scheduleFlush();
     },
     subscribeToTraffic(listener) {
       trafficListeners.add(listener);

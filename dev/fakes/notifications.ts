@@ -5,7 +5,6 @@ import type { Unsubscribe } from '../../src/services/observable';
 export interface FakeNotifications extends NotificationService {
   /** The notifications that are in the shade now. */
   getShown(): LocalNotification[];
-  getScheduled(): LocalNotification[];
   /** Every delivery so far, oldest first, including replaced and cancelled notifications. */
   getDeliveries(): LocalNotification[];
 }
@@ -13,12 +12,12 @@ export interface FakeNotifications extends NotificationService {
 /** Each scheduled notification holds one timer of `clock` until it is delivered or cancelled. */
 export function createFakeNotifications(clock: Clock, isPermitted: () => boolean): FakeNotifications {
   const shownById = new Map<string, LocalNotification>();
-  const scheduledById = new Map<string, { notification: LocalNotification; cancelTimer: Unsubscribe }>();
+  const cancelTimerById = new Map<string, Unsubscribe>();
   const deliveries: LocalNotification[] = [];
 
   function cancelNotification(id: string): void {
-    scheduledById.get(id)?.cancelTimer();
-    scheduledById.delete(id);
+    cancelTimerById.get(id)?.();
+    cancelTimerById.delete(id);
     shownById.delete(id);
   }
 
@@ -34,11 +33,10 @@ export function createFakeNotifications(clock: Clock, isPermitted: () => boolean
     schedule(notification, delayMs) {
       cancelNotification(notification.id);
       const cancelTimer = clock.setTimeout(() => showNotification(notification), delayMs);
-      scheduledById.set(notification.id, { notification, cancelTimer });
+      cancelTimerById.set(notification.id, cancelTimer);
     },
     cancel: cancelNotification,
     getShown: () => [...shownById.values()],
-    getScheduled: () => [...scheduledById.values()].map(({ notification }) => notification),
     getDeliveries: () => [...deliveries],
   };
 }

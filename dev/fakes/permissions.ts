@@ -8,15 +8,12 @@ export interface FakePermissions extends PermissionService {
   setStatus(kind: PermissionKind, status: PermissionStatus): void;
   /** Makes `kind` undetermined and sets the answer to its prompt. A promise keeps the prompt open. */
   setPromptAnswer(kind: PermissionKind, answer: PromptAnswer | Promise<PromptAnswer>): void;
-  /** Every prompt shown so far, oldest first. */
-  getPrompts(): PermissionKind[];
   getOpenedSettings(): ('app' | 'wifi')[];
 }
 
 export function createFakePermissions(): FakePermissions {
   const statuses = new Map<PermissionKind, PermissionStatus>();
   const answers = new Map<PermissionKind, PromptAnswer | Promise<PromptAnswer>>();
-  const prompts: PermissionKind[] = [];
   const openedSettings: ('app' | 'wifi')[] = [];
 
   function readStatus(kind: PermissionKind): PermissionStatus {
@@ -27,7 +24,6 @@ export function createFakePermissions(): FakePermissions {
     getStatus: async (kind) => readStatus(kind),
     async request(kind) {
       if (readStatus(kind) === 'undetermined') {
-        prompts.push(kind);
         statuses.set(kind, await (answers.get(kind) ?? 'granted'));
       }
       return readStatus(kind);
@@ -46,7 +42,6 @@ export function createFakePermissions(): FakePermissions {
       statuses.set(kind, 'undetermined');
       answers.set(kind, answer);
     },
-    getPrompts: () => [...prompts],
     getOpenedSettings: () => [...openedSettings],
   };
 }

@@ -3,9 +3,9 @@ import type { CandidateAddressTable } from '../browser/peerConnection';
 import { createRealTimeClock } from '../browser/realTimeClock';
 import { createLan } from '../fakes/lan';
 import { createLiteRtModelLoader } from '../liteRtRunner';
+import { createSceneClassifiers } from '../scene/classifiers';
 import { loadScenePicture } from '../scene/picture';
 import { createScene } from '../scene/scene';
-import { createSceneClassifiers } from '../scene/scriptedClassifiers';
 import { createPhone } from './phone';
 
 export const PHONE_NAMES = ['left', 'right'] as const;

@@ -1,4 +1,3 @@
-import type { ImageClass } from '../../src/services/classifiers';
 import { createObservableValue } from '../../src/services/observable';
 import { synthesizeCry } from './sounds';
 
@@ -13,7 +12,5 @@ export function createScene() {
     /** While true, cameras deliver no frames. Microphones keep running. */
     isVideoFrozen: createObservableValue(false),
     isPortrait: createObservableValue(false),
-    /** What the scripted image classifier reports. */
-    visibleClasses: createObservableValue<ImageClass[]>(['person']),
   };
 }

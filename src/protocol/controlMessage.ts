@@ -115,6 +115,5 @@ export type CameraHello = v.InferOutput<typeof cameraHelloSchema>;
 export type StartRequest = v.InferOutput<typeof startSchema>;
 export type ConfigureRequest = v.InferOutput<typeof configureSchema>;
 export type SootheRequest = v.InferOutput<typeof sootheSchema>;
-export type SootheVisual = v.InferOutput<typeof visualSchema>;
 export type CameraStatus = v.InferOutput<typeof cameraStatusSchema>;
 export type StatusUpdate = v.InferOutput<typeof statusUpdateSchema>;

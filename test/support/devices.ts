@@ -71,11 +71,11 @@ export function createTestNetwork() {
     };
   }
 
-  function addDevice({ views = EMPTY_VIEWS }: { views?: ViewComponents } = {}) {
+  function addDevice() {
     deviceCount += 1;
     const address = `192.168.1.${10 + deviceCount}`;
     const host = lan.addHost(address);
-    const services = { ...createTestServices(clock, host.tcp, createMediaPort(address)), views };
+    const services = createTestServices(clock, host.tcp, createMediaPort(address));
     return {
       address,
       host,

@@ -10,16 +10,12 @@ export async function createPhoneDriver(page: Page, name: PhoneName) {
   const handle = await page.evaluateHandle((phoneName) => window.preview[phoneName], name);
   const screen = page.frameLocator(`iframe[name=${name}]`);
 
-  async function waitForLaunch(): Promise<void> {
-    await page.waitForFunction((phone) => phone.app !== null, handle);
-    await screen.getByRole('button').first().waitFor();
-  }
-
   function getButton(label: string | RegExp): Locator {
     return screen.getByRole('button', { name: label });
   }
 
-  await waitForLaunch();
+  await page.waitForFunction((phone) => phone.app !== null, handle);
+  await screen.getByRole('button').first().waitFor();
 
   return {
     /** The phone of `dev/preview/phone.ts`: `handle.evaluate((phone) => phone.setWifiConnected(false))`. */
@@ -47,12 +43,6 @@ export async function createPhoneDriver(page: Page, name: PhoneName) {
       handle.evaluate((phone, size) => phone.size.setValue(size), { width, height }),
     setTextScale: (scale: number) =>
       handle.evaluate((phone, value) => phone.textScale.setValue(value), scale),
-    /** Closes the app and launches it again on the same storage. */
-    async relaunchApp(): Promise<void> {
-      await handle.evaluate((phone) => (phone.app = null));
-      await page.frame(name)!.goto(page.url());
-      await waitForLaunch();
-    },
     /** Returns the screen as a PNG, and writes it to `path` if one is given. */
     async captureScreenshot(path?: string): Promise<Buffer> {
       const clip = (await page.locator(`#${name}-screen`).boundingBox())!;

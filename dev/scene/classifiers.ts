@@ -5,7 +5,7 @@ function getConfidence(isPresent: boolean): number {
   return isPresent ? 0.95 : 0;
 }
 
-/** Classifiers that ignore their input and report the scene's state. */
+/** Classifiers that ignore their input and report the scene: a person, who may be crying. */
 export function createSceneClassifiers(scene: Scene): ClassifierService {
   return {
     loadSoundClassifier: async () => ({
@@ -16,11 +16,7 @@ export function createSceneClassifiers(scene: Scene): ClassifierService {
     }),
     loadImageClassifier: async () => ({
       classify: async (_frame, types, at) =>
-        types.map((type) => ({
-          type,
-          confidence: getConfidence(scene.visibleClasses.getValue().includes(type)),
-          at,
-        })),
+        types.map((type) => ({ type, confidence: getConfidence(type === 'person'), at })),
       dispose() {},
     }),
   };
