@@ -3,7 +3,7 @@ import { createLiveSession, createPairedSession, NO_DETECTORS } from '../../../t
 import { selectFaults } from '../alerts/faults';
 import { settingsChanged } from '../settings/settingsSlice';
 import { selectCameraStatus } from './cameraStatusSlice';
-import { flipCamera, startMonitoring } from './commands';
+import { endSession, flipCamera, startMonitoring } from './commands';
 import { selectLiveStatus } from './selectors';
 import { selectQuietSinceMs, selectSoundHistory } from './soundLevelSlice';
 import { dimChanged, muteChanged } from './viewerSlice';
@@ -98,6 +98,18 @@ test('picture-in-picture keeps the video coming in the background', async () => 
   await clock.advanceTime(10_000);
 
   expect(viewer.select(selectLiveStatus)).toBe('live');
+});
+
+test('leaving the app may open picture-in-picture only between Start and the end', async () => {
+  const { viewer } = await createPairedSession();
+  const { isEnabled } = viewer.services.pictureInPicture;
+  const wasEnabledOnReady = isEnabled();
+
+  viewer.dispatch(startMonitoring());
+  const wasEnabledAfterStart = isEnabled();
+  viewer.dispatch(endSession());
+
+  expect([wasEnabledOnReady, wasEnabledAfterStart, isEnabled()]).toEqual([false, true, false]);
 });
 
 test('Dim stops the video', async () => {
