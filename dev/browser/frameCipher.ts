@@ -1,8 +1,10 @@
 /** AES-256-GCM on encoded frames. A sealed frame is: header, ciphertext with tag, nonce. */
 
+import { concatBytes } from '../../src/protocol/bytes';
+import { KEY_LENGTH } from '../../src/protocol/primitives';
+
 export type EncodedFrame = RTCEncodedAudioFrame | RTCEncodedVideoFrame;
 
-const KEY_LENGTH = 32;
 const NONCE_LENGTH = 12;
 
 export function importFrameKey(key: Uint8Array): Promise<CryptoKey> {
@@ -16,14 +18,8 @@ function getHeaderLength(frame: EncodedFrame): number {
   return frame.type === 'key' ? 10 : 3;
 }
 
-function concatenateBuffers(...buffers: ArrayBuffer[]): ArrayBuffer {
-  const bytes = new Uint8Array(buffers.reduce((sum, buffer) => sum + buffer.byteLength, 0));
-  let offset = 0;
-  for (const buffer of buffers) {
-    bytes.set(new Uint8Array(buffer), offset);
-    offset += buffer.byteLength;
-  }
-  return bytes.buffer;
+function concatBuffers(...buffers: ArrayBuffer[]): ArrayBuffer {
+  return concatBytes(...buffers.map((buffer) => new Uint8Array(buffer))).buffer as ArrayBuffer;
 }
 
 export async function sealFrame(key: CryptoKey, frame: EncodedFrame): Promise<ArrayBuffer> {
@@ -31,7 +27,7 @@ export async function sealFrame(key: CryptoKey, frame: EncodedFrame): Promise<Ar
   const nonce = crypto.getRandomValues(new Uint8Array(NONCE_LENGTH)).buffer;
   const algorithm = { name: 'AES-GCM', iv: nonce, additionalData: header };
   const ciphertext = await crypto.subtle.encrypt(algorithm, key, frame.data.slice(header.byteLength));
-  return concatenateBuffers(header, ciphertext, nonce);
+  return concatBuffers(header, ciphertext, nonce);
 }
 
 /** Rejects when the frame does not authenticate. */
@@ -39,7 +35,7 @@ export async function openFrame(key: CryptoKey, frame: EncodedFrame): Promise<Ar
   const header = frame.data.slice(0, getHeaderLength(frame));
   const algorithm = { name: 'AES-GCM', iv: frame.data.slice(-NONCE_LENGTH), additionalData: header };
   const ciphertext = frame.data.slice(header.byteLength, -NONCE_LENGTH);
-  return concatenateBuffers(header, await crypto.subtle.decrypt(algorithm, key, ciphertext));
+  return concatBuffers(header, await crypto.subtle.decrypt(algorithm, key, ciphertext));
 }
 
 /** Inverts the last byte of the authentication tag. */

@@ -22,15 +22,17 @@ export function createLoopSource(loop: Float32Array): AudioSource {
   };
 }
 
+/** A seeded linear congruential generator of uniform values from -1 to 1. */
+export function createUniformGenerator(seed: number): () => number {
+  const { imul } = Math;
+  let state = seed;
+  return () => (state = (imul(state, 1_664_525) + 1_013_904_223) | 0) / 2 ** 31;
+}
+
 /** One second of uniform white noise, the same on every call. */
 export function generateNoise(amplitude: number): Float32Array {
-  const samples = new Float32Array(TAP_SAMPLE_RATE_HZ);
-  let state = 1;
-  for (let index = 0; index < samples.length; index += 1) {
-    state = (Math.imul(state, 1_664_525) + 1_013_904_223) | 0;
-    samples[index] = (state / 2 ** 31) * amplitude;
-  }
-  return samples;
+  const drawUniform = createUniformGenerator(1);
+  return new Float32Array(TAP_SAMPLE_RATE_HZ).map(() => drawUniform() * amplitude);
 }
 
 export function createRoomNoiseSource(): AudioSource {

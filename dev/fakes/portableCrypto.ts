@@ -4,10 +4,8 @@ import { hkdf } from '@noble/hashes/hkdf.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { concatBytes, randomBytes } from '@noble/hashes/utils.js';
 
+import { KEY_LENGTH, TAG_LENGTH } from '../../src/protocol/primitives';
 import type { CryptoService, GcmCipher, GcmDecipher, KeyObject } from '../../src/services/crypto';
-
-const TAG_LENGTH = 16;
-const X25519_KEY_LENGTH = 32;
 
 interface RawKeyObject extends KeyObject {
   rawKey: Uint8Array;
@@ -15,7 +13,7 @@ interface RawKeyObject extends KeyObject {
 
 /** Both DER encodings of an X25519 key end with the raw key. */
 function importKey(type: KeyObject['type'], derKey: Uint8Array): RawKeyObject {
-  return { type, rawKey: derKey.slice(-X25519_KEY_LENGTH) };
+  return { type, rawKey: derKey.slice(-KEY_LENGTH) };
 }
 
 /** noble has no incremental GCM, so this collects the input for `final` to process. */

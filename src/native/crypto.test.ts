@@ -2,7 +2,8 @@ import nodeCrypto from 'node:crypto';
 
 import { installQuickCryptoBridge } from '../../test/native/bridges/quickCrypto';
 import { createConnectedLink, PING } from '../../test/support/controlLink';
-import { createControlHandshake, deriveMediaKey, generateCredentials } from '../protocol/credentials';
+import { transferAfterHandshake } from '../../test/support/handshake';
+import { deriveMediaKey, generateCredentials } from '../protocol/credentials';
 
 installQuickCryptoBridge();
 const crypto = jest.requireActual<typeof import('./crypto')>('./crypto').createCryptoService();
@@ -26,15 +27,9 @@ test.each([
   ['initiator', crypto, nodeCrypto],
   ['responder', nodeCrypto, crypto],
 ])("completes the handshake as the %s with Node's crypto", (_role, initiatorCrypto, responderCrypto) => {
-  const credentials = generateCredentials(crypto);
-  const initiator = createControlHandshake(initiatorCrypto, credentials, 'initiator');
-  const responder = createControlHandshake(responderCrypto, credentials, 'responder');
+  const plaintext = Uint8Array.of(1, 2, 3);
 
-  responder.readMessage(initiator.writeMessage());
-  initiator.readMessage(responder.writeMessage());
-  const ciphertext = initiator.splitCiphers().sendCipher.encryptMessage(Uint8Array.of(1, 2, 3));
-
-  expect(responder.splitCiphers().receiveCipher.decryptMessage(ciphertext)).toEqual(Uint8Array.of(1, 2, 3));
+  expect(transferAfterHandshake(initiatorCrypto, responderCrypto, plaintext)).toEqual(plaintext);
 });
 
 test('delivers an intact control message and refuses a corrupted one', async () => {

@@ -1,6 +1,7 @@
 import crypto from 'node:crypto';
 
 import { createPortableCrypto } from '../../dev/fakes/portableCrypto';
+import { transferAfterHandshake } from '../../test/support/handshake';
 import { createControlHandshake, deriveMediaKey, generateCredentials } from './credentials';
 
 function encodeHex(bytes: Uint8Array) {
@@ -37,15 +38,9 @@ test('derives the same media key with two independent crypto implementations', (
 });
 
 test('completes a handshake between two independent crypto implementations', () => {
-  const credentials = generateCredentials(crypto);
-  const initiator = createControlHandshake(createPortableCrypto(), credentials, 'initiator');
-  const responder = createControlHandshake(crypto, credentials, 'responder');
+  const plaintext = Uint8Array.of(1, 2, 3);
 
-  responder.readMessage(initiator.writeMessage());
-  initiator.readMessage(responder.writeMessage());
-  const ciphertext = initiator.splitCiphers().sendCipher.encryptMessage(Uint8Array.of(1, 2, 3));
-
-  expect(responder.splitCiphers().receiveCipher.decryptMessage(ciphertext)).toEqual(Uint8Array.of(1, 2, 3));
+  expect(transferAfterHandshake(createPortableCrypto(), crypto, plaintext)).toEqual(plaintext);
 });
 
 test('refuses a handshake reply with a low-order public key', () => {

@@ -2,13 +2,12 @@ import { fireEvent } from '@testing-library/react-native';
 
 import type { FakePickedFile } from '../../dev/fakes/soundFiles';
 import { unlockGranted } from '../../src/features/entitlement/entitlementSlice';
+import { DAY_MS } from '../../src/features/entitlement/trial';
 import { refreshTrial } from '../../src/features/entitlement/trialCommands';
 import { MAX_IMPORT_BYTES } from '../../src/features/sounds/importedLibrary';
 import { playTrack } from '../../src/features/sounds/playbackCommands';
 import { renderHome, type RenderedApp } from '../support/renderApp';
 import { importFile } from '../support/sounds';
-
-const DAY_MS = 86_400_000;
 
 async function renderSleepSounds({ isUnlocked }: { isUnlocked: boolean }) {
   const app = await renderHome();

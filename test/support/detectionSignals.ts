@@ -1,3 +1,4 @@
+import { createUniformGenerator } from '../../dev/fakes/captureSources';
 import { type CapturedFrame, TAP_SAMPLE_RATE_HZ } from '../../src/services/captureTap';
 
 const FRAME_WIDTH = 64;
@@ -5,9 +6,7 @@ const FRAME_HEIGHT = 36;
 
 /** A seeded generator of approximately normal values with mean 0 and standard deviation 1. */
 export function createNormalGenerator(seed: number): () => number {
-  let state = seed;
-  const { imul } = Math;
-  const drawUniform = () => (state = (imul(state, 1_664_525) + 1_013_904_223) | 0) / 2 ** 31;
+  const drawUniform = createUniformGenerator(seed);
   return () => drawUniform() + drawUniform() + drawUniform();
 }
 

@@ -40,11 +40,8 @@ export async function endSessionOnViewer(viewer: RenderedApp): Promise<void> {
 
 /** Makes the Camera's classifier report `type` for `durationMs`, and waits that long. */
 export async function simulateDetection(camera: RenderedApp, type: 'cry' | 'pet', durationMs: number) {
-  const nowMs = camera.services.clock.getMonotonicMs();
-  camera.services.classifiers.addEvents([
-    { type, confidence: 0.9, at: nowMs },
-    { type, confidence: 0, at: nowMs + durationMs },
-  ]);
+  const { classifiers, clock } = camera.services;
+  classifiers.scheduleDetection(type, clock.getMonotonicMs(), durationMs);
   await camera.advanceTime(durationMs);
 }
 

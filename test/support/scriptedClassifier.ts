@@ -7,6 +7,8 @@ export type ClassifierFault = 'loadError' | 'loadTimeout' | 'requestError' | 're
 
 export interface ScriptedClassifier extends ClassifierService {
   addEvents(events: Classification[]): void;
+  /** Reports `type` from monotonic time `startMs` for `durationMs`, by default without an end. */
+  scheduleDetection(type: Classification['type'], startMs: number, durationMs?: number): void;
   /** Null restores normal operation. A request or load that already hangs never settles. */
   setFault(kind: ClassifierKind, fault: ClassifierFault | null): void;
   getRequestCount(kind: ClassifierKind): number;
@@ -60,6 +62,11 @@ export function createScriptedClassifier(initialEvents: Classification[] = []): 
 
   return {
     addEvents,
+    scheduleDetection: (type, startMs, durationMs = Infinity) =>
+      addEvents([
+        { type, confidence: 0.9, at: startMs },
+        { type, confidence: 0, at: startMs + durationMs },
+      ]),
     setFault(kind, fault) {
       faults[kind] = fault;
     },

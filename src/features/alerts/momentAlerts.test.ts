@@ -12,7 +12,7 @@ function receiveMoment({ viewer, clock }: TestSession, type: MomentType, id: str
 }
 
 function startCrying({ camera, clock }: TestSession) {
-  camera.services.classifiers.addEvents([{ type: 'cry', confidence: 0.9, at: clock.getMonotonicMs() }]);
+  camera.services.classifiers.scheduleDetection('cry', clock.getMonotonicMs());
 }
 
 test.each(MOMENT_TYPES)('a %s Moment shows a banner, vibrates and notifies', async (type) => {

@@ -22,11 +22,7 @@ async function simulateOutage({ viewer, clock }: TestSession, durationMs: number
 }
 
 function scheduleCry({ camera, clock }: TestSession, delayMs: number) {
-  const at = clock.getMonotonicMs() + delayMs;
-  camera.services.classifiers.addEvents([
-    { type: 'cry', confidence: 0.9, at },
-    { type: 'cry', confidence: 0, at: at + 6_000 },
-  ]);
+  camera.services.classifiers.scheduleDetection('cry', clock.getMonotonicMs() + delayMs, 6_000);
 }
 
 describe('dropped packets', () => {

@@ -10,11 +10,7 @@ import { selectHasSummarySaveFailed, selectSummary } from './summarySlice';
 
 async function createSessionWithCry() {
   const session = await createLiveSession();
-  const at = session.clock.getMonotonicMs();
-  session.camera.services.classifiers.addEvents([
-    { type: 'cry', confidence: 0.9, at },
-    { type: 'cry', confidence: 0, at: at + 6_000 },
-  ]);
+  session.camera.services.classifiers.scheduleDetection('cry', session.clock.getMonotonicMs(), 6_000);
   await session.clock.advanceTime(37_000);
   return session;
 }
