@@ -15,13 +15,13 @@ function replaceAddress(
   return { candidate: fields.join(' '), sdpMid, sdpMLineIndex };
 }
 
-/** Presents `connection` as if its candidates were gathered on `phoneAddress`. */
-export function presentPeerConnection(
+/** Translates the addresses of the ICE candidates of `connection` to and from `phoneAddress`. */
+export function wrapPeerConnection(
   connection: RTCPeerConnection,
   phoneAddress: string,
   addressTable: CandidateAddressTable,
 ): PeerConnection {
-  function presentAddress(browserAddress: string, port: string): string {
+  function translateLocalAddress(browserAddress: string, port: string): string {
     // Without media permission Chromium listens on every interface and reports an mDNS name.
     addressTable.set(port, browserAddress.endsWith('.local') ? '127.0.0.1' : browserAddress);
     return phoneAddress;
@@ -51,7 +51,7 @@ export function presentPeerConnection(
     addEventListener(type: string, listener: (event: { candidate: IceCandidate | null }) => void) {
       connection.addEventListener(type, (event) => {
         const candidate = event instanceof RTCPeerConnectionIceEvent ? event.candidate : null;
-        listener({ candidate: candidate && replaceAddress(candidate, presentAddress) });
+        listener({ candidate: candidate && replaceAddress(candidate, translateLocalAddress) });
       });
     },
     close: () => connection.close(),

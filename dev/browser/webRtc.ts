@@ -2,7 +2,7 @@ import type { MediaTrack, WebRtcService } from '../../src/services/webRtc';
 import type { SceneCamera } from '../scene/camera';
 import type { SceneMicrophone } from '../scene/microphone';
 import { type BrowserFrameCryptors, createBrowserFrameCryptors } from './frameCryptors';
-import { type CandidateAddressTable, presentPeerConnection } from './peerConnection';
+import { type CandidateAddressTable, wrapPeerConnection } from './peerConnection';
 
 interface BrowserWebRtcOptions {
   address: string;
@@ -47,7 +47,7 @@ export function createBrowserWebRtc(options: BrowserWebRtcOptions): BrowserWebRt
       const connection = new RTCPeerConnection(chromiumConfiguration);
       connection.addEventListener('track', startPlayout);
       connections.push(connection);
-      return presentPeerConnection(connection, options.address, options.addressTable);
+      return wrapPeerConnection(connection, options.address, options.addressTable);
     },
     getCodecs: (kind) => RTCRtpReceiver.getCapabilities(kind)!.codecs,
     setPlayoutVolume(track, volume) {

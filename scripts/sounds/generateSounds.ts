@@ -4,7 +4,7 @@ import path from 'node:path';
 import { synthesizeAlarm, synthesizeAlert } from './alertSounds';
 import { applyFilters, createHighPass } from './dsp/filters';
 import { createRandom } from './dsp/random';
-import { decibelsToGain, getPeak, limitCrest, toSampleCount, type Signal } from './dsp/signal';
+import { convertDbToGain, getPeak, limitCrest, convertToSampleCount, type Signal } from './dsp/signal';
 import { encodeFile, encodeLoop, measureLoudness } from './ffmpeg';
 import { TRACK_SYNTHESIZERS } from './trackSynthesizers';
 
@@ -25,7 +25,7 @@ const ALERT_SOUNDS = {
 function rotateToZeroCrossing(loop: Signal): Signal {
   const getMagnitude = (index: number) => getPeak(loop.subarray(index - 2, index + 2));
   let startIndex = 2;
-  for (let index = startIndex; index < toSampleCount(1); index++) {
+  for (let index = startIndex; index < convertToSampleCount(1); index++) {
     if (getMagnitude(index) < getMagnitude(startIndex)) startIndex = index;
   }
   return loop.map((_, index) => loop[(index + startIndex) % loop.length]!);
@@ -36,7 +36,7 @@ function writeTrack(trackId: string, rawLoop: Signal) {
   const loop = rotateToZeroCrossing(limitCrest(filteredLoop, MAX_TRACK_CREST_DB));
   const peak = getPeak(loop);
   const { integratedLufs } = measureLoudness(loop.map((sample) => sample / peak));
-  const gain = decibelsToGain(TRACK_LOUDNESS_LUFS - integratedLufs) / peak;
+  const gain = convertDbToGain(TRACK_LOUDNESS_LUFS - integratedLufs) / peak;
   encodeLoop(
     loop.map((sample) => sample * gain),
     path.join(ASSET_DIRECTORY, 'sounds', `${trackId}.m4a`),
@@ -44,7 +44,7 @@ function writeTrack(trackId: string, rawLoop: Signal) {
 }
 
 function writeAlertSound(name: string, signal: Signal, peakDb: number) {
-  const gain = decibelsToGain(peakDb) / getPeak(signal);
+  const gain = convertDbToGain(peakDb) / getPeak(signal);
   encodeFile(
     signal.map((sample) => sample * gain),
     path.join(ASSET_DIRECTORY, 'alerts', `${name}.wav`),

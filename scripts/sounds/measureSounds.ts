@@ -8,7 +8,7 @@ import type { ModelRunner } from '../../src/native/tflite/modelRunner';
 import models from '../../src/native/tflite/models.json';
 import { TAP_SAMPLE_RATE_HZ } from '../../src/services/captureTap';
 import { SOUND_WINDOW_SAMPLE_COUNT } from '../../src/services/classifiers';
-import { getPeak, getRms, SAMPLE_RATE_HZ, toSampleCount, type Signal } from './dsp/signal';
+import { getPeak, getRms, SAMPLE_RATE_HZ, convertToSampleCount, type Signal } from './dsp/signal';
 import { decodeFile, measureLoudness, type Loudness } from './ffmpeg';
 
 const CLASS_COUNT = 521;
@@ -31,13 +31,13 @@ export interface TrackMeasurement extends Loudness {
   maxDistressScore: number;
 }
 
-function toDecibels(ratio: number): number {
+function convertGainToDb(ratio: number): number {
   return Number((20 * Math.log10(ratio)).toFixed(1));
 }
 
 /** Applies `measureBlock` to blocks of `signal`, and returns the middle block's value and the others'. */
 function measureBlocks(signal: Signal, blockSec: number, measureBlock: (block: Signal) => number) {
-  const blockLength = toSampleCount(blockSec);
+  const blockLength = convertToSampleCount(blockSec);
   const sideBlockCount = Math.floor((signal.length / blockLength - 1) / 2);
   const values = Array.from({ length: 2 * sideBlockCount + 1 }, (_, index) => {
     const startIndex = signal.length / 2 + (index - sideBlockCount - 0.5) * blockLength;
@@ -50,7 +50,7 @@ function measureBlocks(signal: Signal, blockSec: number, measureBlock: (block: S
 }
 
 function measureSeam(loop: Signal) {
-  const sideLength = toSampleCount(0.5);
+  const sideLength = convertToSampleCount(0.5);
   const seam = Float32Array.from([...loop.subarray(-sideLength), ...loop.subarray(0, sideLength)]);
   const bends = seam.map((sample, index) =>
     index < 2 ? 0 : sample - 2 * seam[index - 1]! + seam[index - 2]!,
@@ -58,8 +58,8 @@ function measureSeam(loop: Signal) {
   const clicks = measureBlocks(bends, 0.002, getPeak);
   const levels = measureBlocks(seam, 0.02, getRms);
   return {
-    seamClickDb: toDecibels(clicks.middleValue / Math.max(...clicks.otherValues)),
-    seamLevelDb: toDecibels(levels.middleValue / Math.min(...levels.otherValues)),
+    seamClickDb: convertGainToDb(clicks.middleValue / Math.max(...clicks.otherValues)),
+    seamLevelDb: convertGainToDb(levels.middleValue / Math.min(...levels.otherValues)),
   };
 }
 

@@ -11,7 +11,7 @@ async function renderFailedViewer() {
   });
   await viewer.tapButton('Start Monitoring');
   await viewer.advanceTime(3_000);
-  return { viewer, repairVideoView: () => videoView.mockRestore() };
+  return { viewer, restoreVideoView: () => videoView.mockRestore() };
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -34,8 +34,8 @@ test('a render error on a started Viewer vibrates and notifies', async () => {
 });
 
 test('Reload returns to the live screen', async () => {
-  const { viewer, repairVideoView } = await renderFailedViewer();
-  repairVideoView();
+  const { viewer, restoreVideoView } = await renderFailedViewer();
+  restoreVideoView();
 
   await viewer.tapButton('Reload');
 

@@ -1,9 +1,9 @@
-import { isHostCandidateOn } from './iceCandidateFilter';
+import { isHostCandidateOnAddress } from './iceCandidateFilter';
 
 test('accepts a UDP host candidate on the address', () => {
-  expect(isHostCandidateOn('candidate:1 1 UDP 1 192.168.1.2 5000 typ host generation 0', '192.168.1.2')).toBe(
-    true,
-  );
+  expect(
+    isHostCandidateOnAddress('candidate:1 1 UDP 1 192.168.1.2 5000 typ host generation 0', '192.168.1.2'),
+  ).toBe(true);
 });
 
 test.each([
@@ -15,5 +15,5 @@ test.each([
   ['an mDNS name', 'candidate:1 1 udp 1 3f2a.local 5000 typ host'],
   ['the end-of-candidates marker', ''],
 ])('rejects %s', (_description, candidate) => {
-  expect(isHostCandidateOn(candidate, '192.168.1.2')).toBe(false);
+  expect(isHostCandidateOnAddress(candidate, '192.168.1.2')).toBe(false);
 });

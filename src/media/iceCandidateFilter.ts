@@ -5,7 +5,7 @@ export interface Route {
 }
 
 /** True for a UDP host candidate on `address`. Reflexive, relay, TCP and other interfaces' candidates fail. */
-export function isHostCandidateOn(candidate: string, address: string): boolean {
+export function isHostCandidateOnAddress(candidate: string, address: string): boolean {
   // candidate:<foundation> <component> <transport> <priority> <address> <port> typ <type> ...
   const [, , transport, , candidateAddress, , , type] = candidate.split(' ');
   return transport?.toLowerCase() === 'udp' && candidateAddress === address && type === 'host';

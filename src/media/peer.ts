@@ -8,7 +8,7 @@ import type {
   SessionDescription,
   WebRtcService,
 } from '../services/webRtc';
-import { isHostCandidateOn, type Route } from './iceCandidateFilter';
+import { isHostCandidateOnAddress, type Route } from './iceCandidateFilter';
 import { removeCandidates } from './sdp';
 
 export interface PeerOptions {
@@ -52,7 +52,7 @@ export function createPeer({ webRtc, name, key, sendSignal, onDecryptFailure, on
   function sendCandidates(): void {
     if (isClosed || route === null || sentGeneration === null) return;
     for (const { candidate, sdpMid, sdpMLineIndex } of unsentCandidates.splice(0)) {
-      if (!isHostCandidateOn(candidate, route.localAddress)) continue;
+      if (!isHostCandidateOnAddress(candidate, route.localAddress)) continue;
       sendSignal({
         connection: name,
         generation: sentGeneration,
@@ -110,7 +110,7 @@ export function createPeer({ webRtc, name, key, sendSignal, onDecryptFailure, on
     setRemoteDescription: ({ type, sdp }) =>
       connection.setRemoteDescription({ type, sdp: removeCandidates(sdp) }),
     async addRemoteCandidate({ candidate, sdpMid, sdpMLineIndex }) {
-      if (route === null || !isHostCandidateOn(candidate, route.remoteAddress)) return;
+      if (route === null || !isHostCandidateOnAddress(candidate, route.remoteAddress)) return;
       await connection.addIceCandidate({ candidate, sdpMid, sdpMLineIndex });
     },
     isClosed: () => isClosed,

@@ -30,7 +30,7 @@ export function createObservableValue<Value>(initialValue: Value): MutableObserv
 }
 
 /** Calls `listener` with the current value now, and on each change. */
-export function followValue<Value>(
+export function observeValue<Value>(
   observable: ObservableValue<Value>,
   listener: (value: Value) => void,
 ): Unsubscribe {

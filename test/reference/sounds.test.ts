@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 
-import { toSampleCount } from '../../scripts/sounds/dsp/signal';
+import { convertToSampleCount } from '../../scripts/sounds/dsp/signal';
 import { decodeFile, measureLoudness } from '../../scripts/sounds/ffmpeg';
 import type { TrackMeasurement } from '../../scripts/sounds/measureSounds';
 import { BUNDLED_TRACKS, type BundledTrackId } from '../../src/features/sounds/catalog';
@@ -96,7 +96,7 @@ describe('alarm.wav', () => {
   const alarm = decodeFile('assets/alerts/alarm.wav');
 
   test('is shorter than the 30 s limit of an iOS notification sound', () => {
-    expect(alarm.length).toBeLessThan(toSampleCount(30));
+    expect(alarm.length).toBeLessThan(convertToSampleCount(30));
   });
 
   test('is at least 6 LU louder than alert.wav', () => {

@@ -16,7 +16,7 @@ const MAX_UNANNOUNCED_SILENCE_MS = 6_500;
 /** Faults that are over by this step leave time to reconnect within the 60 s outage timeout. */
 const LAST_RECOVERABLE_STEP = 550;
 /** These interrupt neither the link nor the Camera's capture. */
-const HARMLESS_FAULT_NAMES = ['viewerCall', 'viewerLocked', 'dim', 'talk', 'silence'];
+const NON_ALARMING_FAULT_NAMES = ['viewerCall', 'viewerLocked', 'dim', 'talk', 'silence'];
 
 /** Each fault is switched on at its start and off after its duration. */
 const FAULTS: Record<string, (session: TestSession, isOn: boolean) => void> = {
@@ -73,10 +73,10 @@ const scheduleArbitrary = fc.record({
 function createInvariantChecker({ viewer, clock }: TestSession) {
   const { webRtc, alertOutput, notifications } = viewer.services;
   const lastMedia = { audio: { count: -1, atMs: 0 }, video: { count: -1, atMs: 0 } };
-  let lastAwareAtMs = clock.getMonotonicMs();
+  let lastAccountedAtMs = clock.getMonotonicMs();
 
   /** True while the user has been told, or has chosen, that the room cannot be heard. */
-  function isUserAware() {
+  function isAudioLossAccountedFor() {
     const { session, alerts, viewer: controls } = viewer.store.getState();
     const isSilenced = alerts.silencedFaultIds.length > 0;
     return alertOutput.isAlarmPlaying() || isSilenced || session.isPaused || controls.isTalkPressed;
@@ -99,8 +99,8 @@ function createInvariantChecker({ viewer, clock }: TestSession) {
     }
     const { endReason } = viewer.select(selectSession);
     if (endReason === null) {
-      if (isUserAware()) lastAwareAtMs = clock.getMonotonicMs();
-      const silenceMs = Math.min(audioAgeMs, clock.getMonotonicMs() - lastAwareAtMs);
+      if (isAudioLossAccountedFor()) lastAccountedAtMs = clock.getMonotonicMs();
+      const silenceMs = Math.min(audioAgeMs, clock.getMonotonicMs() - lastAccountedAtMs);
       return silenceMs > MAX_UNANNOUNCED_SILENCE_MS ? `no alarm after ${silenceMs} ms without audio` : null;
     }
     const isNotified = notifications.getShown().some(({ title }) => title === 'Monitoring stopped');
@@ -142,7 +142,7 @@ test(`holds the monitoring invariants over ${SCHEDULE_COUNT} fault schedules wit
 
     expect(isSettled()).toBe(true);
     if (finalEvent === 'none' && lastFaultStep <= LAST_RECOVERABLE_STEP) expect(getOutcome()).toBe('live');
-    if (finalEvent === 'none' && faults.every(({ name }) => HARMLESS_FAULT_NAMES.includes(name))) {
+    if (finalEvent === 'none' && faults.every(({ name }) => NON_ALARMING_FAULT_NAMES.includes(name))) {
       expect(session.viewer.services.alertOutput.getVibrations()).not.toContain('alarm');
     }
     outcomes.add(getOutcome());

@@ -1,7 +1,14 @@
-import { createLoop, decibelsToGain, mixLayers, SAMPLE_RATE_HZ, toSampleCount, type Signal } from './signal';
+import {
+  createLoop,
+  convertDbToGain,
+  mixLayers,
+  SAMPLE_RATE_HZ,
+  convertToSampleCount,
+  type Signal,
+} from './signal';
 
 /** Longer than the decay of every filter and reverberation here. */
-const WARM_UP_SAMPLE_COUNT = toSampleCount(6);
+const WARM_UP_SAMPLE_COUNT = convertToSampleCount(6);
 const LOOP_SAMPLE_COUNT = createLoop().length;
 
 /** Returns one output sample. `index` is the input sample's position in its signal. */
@@ -27,9 +34,9 @@ function createStateVariableFilter(
   frequency: Frequency,
   q: number,
 ): Processor {
-  const toCoefficient = (frequencyHz: number) => Math.tan((Math.PI * frequencyHz) / SAMPLE_RATE_HZ);
+  const computeCoefficient = (frequencyHz: number) => Math.tan((Math.PI * frequencyHz) / SAMPLE_RATE_HZ);
   const coefficients =
-    typeof frequency === 'number' ? [toCoefficient(frequency)] : frequency.map(toCoefficient);
+    typeof frequency === 'number' ? [computeCoefficient(frequency)] : frequency.map(computeCoefficient);
   let bandState = 0;
   let lowState = 0;
   return (sample, index) => {
@@ -61,7 +68,7 @@ export function createBandPass(frequency: Frequency, q: number): Processor {
 /** Changes the band around `frequency` by `gainDb`, as a resonance of a body or a cavity does. */
 export function createResonance(frequency: Frequency, q: number, gainDb: number): Processor {
   const filterBand = createBandPass(frequency, q);
-  const bandGain = decibelsToGain(gainDb) - 1;
+  const bandGain = convertDbToGain(gainDb) - 1;
   return (sample, index) => sample + bandGain * filterBand(sample, index);
 }
 
@@ -76,7 +83,7 @@ export function createOnePoleLowPass(frequencyHz: number): Processor {
 function createReverberator(decaySec: number, dampingHz: number): Processor {
   const lines = [1433, 1777, 2131, 2593, 3079, 3631, 4273, 4987].map((sampleCount) => ({
     samples: new Float32Array(sampleCount),
-    feedback: decibelsToGain((-60 * sampleCount) / toSampleCount(decaySec)),
+    feedback: convertDbToGain((-60 * sampleCount) / convertToSampleCount(decaySec)),
     dampSample: createOnePoleLowPass(dampingHz),
     output: 0,
   }));

@@ -5,17 +5,17 @@ export const SAMPLE_RATE_HZ = 48_000;
 /** Exactly 3,000 AAC frames, so the encoder adds no padding at the loop point. */
 export const LOOP_DURATION_SEC = 64;
 
-export function toSampleCount(durationSec: number): number {
+export function convertToSampleCount(durationSec: number): number {
   return Math.round(durationSec * SAMPLE_RATE_HZ);
 }
 
-export function decibelsToGain(decibels: number): number {
+export function convertDbToGain(decibels: number): number {
   return 10 ** (decibels / 20);
 }
 
 /** Silent without `getSample`. */
 export function createSignal(durationSec: number, getSample?: (timeSec: number) => number): Signal {
-  const signal = new Float32Array(toSampleCount(durationSec));
+  const signal = new Float32Array(convertToSampleCount(durationSec));
   if (getSample === undefined) return signal;
   for (let index = 0; index < signal.length; index++) signal[index] = getSample(index / SAMPLE_RATE_HZ);
   return signal;
@@ -33,7 +33,7 @@ export function multiplySignals(signal: Signal, gains: Signal): Signal {
 
 /** Adds `event` to `target` in place. What passes the end of `target` wraps to its start. */
 export function addEvent(target: Signal, event: Signal, startSec: number, gain = 1): void {
-  const startIndex = toSampleCount(startSec) + target.length;
+  const startIndex = convertToSampleCount(startSec) + target.length;
   for (let index = 0; index < event.length; index++) {
     target[(startIndex + index) % target.length]! += event[index]! * gain;
   }
@@ -52,13 +52,13 @@ export function getPeak(signal: Signal): number {
 /** Sums layers of one length, each scaled to its RMS level in dB. */
 export function mixLayers(...layers: [signal: Signal, levelDb: number][]): Signal {
   const mix = new Float32Array(layers[0]![0].length);
-  for (const [signal, levelDb] of layers) addEvent(mix, signal, 0, decibelsToGain(levelDb) / getRms(signal));
+  for (const [signal, levelDb] of layers) addEvent(mix, signal, 0, convertDbToGain(levelDb) / getRms(signal));
   return mix;
 }
 
 /** Soft-clips `signal` at `crestDb` above its RMS level. */
 export function limitCrest(signal: Signal, crestDb: number): Signal {
-  const ceiling = getRms(signal) * decibelsToGain(crestDb);
+  const ceiling = getRms(signal) * convertDbToGain(crestDb);
   return signal.map((sample) => ceiling * Math.tanh(sample / ceiling));
 }
 

@@ -12,7 +12,7 @@ export interface DetectionStatus {
 }
 
 /** The conditions from which `DetectionStatus` is derived. Each is false at the start. */
-export type Condition =
+export type DetectionCondition =
   | 'isDark'
   | 'isMicrophoneSilent'
   | 'isSoundClassifierUnavailable'
@@ -26,5 +26,5 @@ export interface DetectionContext {
   detectors: Detectors;
   thresholds: Thresholds;
   recordDetection: DetectionListener;
-  setCondition(condition: Condition, value: boolean): void;
+  setCondition(condition: DetectionCondition, value: boolean): void;
 }

@@ -6,7 +6,12 @@ import {
   type Sensitivity,
 } from '../../protocol/moment';
 import { startAudioAnalysis } from './audio/audioAnalysis';
-import type { Condition, DetectionContext, DetectionServices, DetectionStatus } from './detectionContext';
+import type {
+  DetectionCondition,
+  DetectionContext,
+  DetectionServices,
+  DetectionStatus,
+} from './detectionContext';
 import { createMomentTracker } from './momentTracker';
 import { THRESHOLDS } from './sensitivity';
 import { startVideoAnalysis } from './video/videoAnalysis';
@@ -38,14 +43,14 @@ export interface DetectionPipeline {
   dispose(): void;
 }
 
-const IMAGE_FAULTS: Condition[] = [
+const IMAGE_FAULTS: DetectionCondition[] = [
   'isLumaFrameUnavailable',
   'isRgbFrameUnavailable',
   'isImageClassifierUnavailable',
 ];
 
 /** The conditions that make each detector unavailable. */
-const DETECTOR_FAULTS: Record<DetectorName, Condition[]> = {
+const DETECTOR_FAULTS: Record<DetectorName, DetectionCondition[]> = {
   cry: ['isSoundClassifierUnavailable'],
   motion: ['isLumaFrameUnavailable'],
   person: IMAGE_FAULTS,
@@ -53,7 +58,7 @@ const DETECTOR_FAULTS: Record<DetectorName, Condition[]> = {
   pet: IMAGE_FAULTS,
 };
 
-function deriveStatus(conditions: ReadonlySet<Condition>, detectors: Detectors): DetectionStatus {
+function deriveStatus(conditions: ReadonlySet<DetectionCondition>, detectors: Detectors): DetectionStatus {
   return {
     isDark: conditions.has('isDark'),
     isMicrophoneSilent: conditions.has('isMicrophoneSilent'),
@@ -67,10 +72,10 @@ function deriveStatus(conditions: ReadonlySet<Condition>, detectors: Detectors):
 export function createDetectionPipeline(options: DetectionPipelineOptions): DetectionPipeline {
   const { services, detectors, sensitivity, onStatus, onAudioLevel } = options;
   const momentTracker = createMomentTracker({ ...options, clock: services.clock });
-  const conditions = new Set<Condition>();
+  const conditions = new Set<DetectionCondition>();
   let isDisposed = false;
 
-  function setCondition(condition: Condition, value: boolean): void {
+  function setCondition(condition: DetectionCondition, value: boolean): void {
     if (isDisposed || conditions.has(condition) === value) {
       return;
     }

@@ -32,7 +32,11 @@ function createStartedTrial(startedAt = '2027-01-10T13:00:00Z') {
   clock.setWallTimeMs(Date.parse(startedAt));
   const app = launchApp(network.addDevice());
   app.dispatch(startTrial());
-  return { app, clock, moveClock: (deltaMs: number) => clock.setWallTimeMs(clock.getWallTimeMs() + deltaMs) };
+  return {
+    app,
+    clock,
+    shiftWallTime: (deltaMs: number) => clock.setWallTimeMs(clock.getWallTimeMs() + deltaMs),
+  };
 }
 
 test.each([
@@ -89,21 +93,21 @@ test('keeps its remaining time when the time zone changes', () => {
 });
 
 test('ends on time when the clock is moved back while the app is open', async () => {
-  const { app, clock, moveClock } = createStartedTrial();
+  const { app, clock, shiftWallTime } = createStartedTrial();
   await clock.advanceTime(5.5 * DAY_MS);
 
-  moveClock(-3 * DAY_MS);
+  shiftWallTime(-3 * DAY_MS);
   await clock.advanceTime(1.5 * DAY_MS);
 
   expect(app.select(selectCanMonitor)).toBe(false);
 });
 
 test('ends on time across launches after the clock was moved back a year', async () => {
-  const { app, clock, moveClock } = createStartedTrial();
+  const { app, clock, shiftWallTime } = createStartedTrial();
   await clock.advanceTime(5 * DAY_MS);
   app.dispose();
 
-  moveClock(-365 * DAY_MS);
+  shiftWallTime(-365 * DAY_MS);
   launchApp(app).dispose();
   await clock.advanceTime(2 * DAY_MS);
 
@@ -111,22 +115,22 @@ test('ends on time across launches after the clock was moved back a year', async
 });
 
 test('stays ended when the clock is moved back afterwards', async () => {
-  const { app, clock, moveClock } = createStartedTrial();
+  const { app, clock, shiftWallTime } = createStartedTrial();
   await clock.advanceTime(TRIAL_MS);
   app.dispose();
 
-  moveClock(-6 * DAY_MS);
+  shiftWallTime(-6 * DAY_MS);
 
   expect(launchApp(app).select(selectCanMonitor)).toBe(false);
 });
 
 test('loses no time when a clock that was reset is corrected', () => {
-  const { app, moveClock } = createStartedTrial();
+  const { app, shiftWallTime } = createStartedTrial();
   app.dispose();
-  moveClock(-365 * DAY_MS);
+  shiftWallTime(-365 * DAY_MS);
   launchApp(app).dispose();
 
-  moveClock(365 * DAY_MS + HOUR_MS);
+  shiftWallTime(365 * DAY_MS + HOUR_MS);
 
   expect(getRemainingTrialMs(launchApp(app).select(selectTrial)!)).toBe(TRIAL_MS - HOUR_MS);
 });
@@ -150,10 +154,10 @@ test('no sequence of clock readings increases the remaining time', () => {
 });
 
 test('ends on return to the foreground when timers were suspended', () => {
-  const { app, moveClock } = createStartedTrial();
+  const { app, shiftWallTime } = createStartedTrial();
   app.services.background.visibility.setValue('background');
 
-  moveClock(TRIAL_MS);
+  shiftWallTime(TRIAL_MS);
   app.services.background.visibility.setValue('foreground');
 
   expect(app.select(selectCanMonitor)).toBe(false);

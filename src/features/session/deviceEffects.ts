@@ -1,7 +1,7 @@
 import type { AudioMode } from '../../services/audioSession';
 import type { BackgroundActivity } from '../../services/background';
 import type { Clock } from '../../services/clock';
-import { followValue, type Unsubscribe } from '../../services/observable';
+import { observeValue, type Unsubscribe } from '../../services/observable';
 import type { Services } from '../../services/services';
 import { createCleanupScope } from '../cleanupScope';
 import type { RootState } from '../rootReducer';
@@ -72,10 +72,10 @@ export function startDeviceEffects(store: StoreApi, services: Services): Unsubsc
   const scope = createCleanupScope();
 
   scope.add(
-    followValue(background.visibility, (visibility) => store.dispatch(deviceChanged({ visibility }))),
+    observeValue(background.visibility, (visibility) => store.dispatch(deviceChanged({ visibility }))),
   );
   scope.add(
-    followValue(pictureInPicture.state, (state) =>
+    observeValue(pictureInPicture.state, (state) =>
       store.dispatch(deviceChanged({ pictureInPicture: state })),
     ),
   );

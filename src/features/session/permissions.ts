@@ -38,7 +38,7 @@ function hasRequiredPermissions(statuses: DeviceState['permissions'], role: Sess
  * Requests the permissions of `role`, and calls `onGranted` once, as soon as all are granted. Statuses are
  * read again on each return to the foreground, so a change in the system settings takes effect at once.
  */
-export async function obtainPermissions(
+export async function acquirePermissions(
   { store, services }: SessionContext,
   scope: CleanupScope,
   role: SessionRole,

@@ -22,7 +22,7 @@ const TIMER_FADE_OUT_MS = 30_000;
 const ROUTE_POLL_INTERVAL_MS = 500;
 
 /** Copies the real player's status to the store, including changes that the OS or the lock screen made. */
-export function followPlayerStatus(store: StoreApi, { clock, soundPlayer }: Services): Unsubscribe {
+export function observePlayerStatus(store: StoreApi, { clock, soundPlayer }: Services): Unsubscribe {
   return soundPlayer.status.subscribe((status) => {
     store.dispatch(playerStatusChanged(status));
     const { trackId, intent } = selectPlaybackRequest(store.getState());
@@ -33,7 +33,7 @@ export function followPlayerStatus(store: StoreApi, { clock, soundPlayer }: Serv
   });
 }
 
-export function followInterruptions(store: StoreApi, { audioSession }: Services): Unsubscribe {
+export function observeInterruptions(store: StoreApi, { audioSession }: Services): Unsubscribe {
   return audioSession.isInterrupted.subscribe((isInterrupted) => {
     store.dispatch(interruptionChanged(isInterrupted));
   });

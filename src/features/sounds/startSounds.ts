@@ -4,8 +4,8 @@ import { createCleanupScope } from '../cleanupScope';
 import type { StoreApi } from '../store';
 import { loadImportedTracks } from './importedLibrary';
 import {
-  followInterruptions,
-  followPlayerStatus,
+  observeInterruptions,
+  observePlayerStatus,
   pauseOnHeadphoneRemoval,
   runSleepTimer,
   updateLockScreenControls,
@@ -15,7 +15,7 @@ import { soundPreferencesRecord } from './soundRecords';
 import { importedTracksChanged, preferencesLoaded, selectPlayback, selectTimerMinutes } from './soundsSlice';
 
 /** Saves when the app leaves the foreground, so that dragging the volume slider writes nothing. */
-function savePreferencesOnExit(store: StoreApi, { background, storage }: Services): Unsubscribe {
+function savePreferencesOnBackground(store: StoreApi, { background, storage }: Services): Unsubscribe {
   return background.visibility.subscribe((visibility) => {
     const { trackId, volume } = selectPlayback(store.getState());
     if (visibility === 'foreground' || trackId === null) return;
@@ -33,12 +33,12 @@ export function startSounds(store: StoreApi, services: Services): Unsubscribe {
   store.dispatch(importedTracksChanged(loadImportedTracks(services)));
 
   const scope = createCleanupScope();
-  scope.add(followPlayerStatus(store, services));
-  scope.add(followInterruptions(store, services));
+  scope.add(observePlayerStatus(store, services));
+  scope.add(observeInterruptions(store, services));
   scope.add(startPlayerDriver(store, services));
   scope.add(pauseOnHeadphoneRemoval(store, services));
   scope.add(runSleepTimer(store, services));
   scope.add(updateLockScreenControls(store, services));
-  scope.add(savePreferencesOnExit(store, services));
+  scope.add(savePreferencesOnBackground(store, services));
   return scope.dispose;
 }

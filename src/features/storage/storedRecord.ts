@@ -18,7 +18,7 @@ export interface StoredRecord<Value> {
   remove(storage: StorageService): boolean;
 }
 
-function getResultOr<Result>(operation: () => Result, fallback: Result): Result {
+function getResultOrFallback<Result>(operation: () => Result, fallback: Result): Result {
   try {
     return operation();
   } catch {
@@ -32,17 +32,17 @@ export function defineRecord<Value>({ name, version, schema }: RecordDefinition<
 
   return {
     load: (storage) =>
-      getResultOr(() => {
+      getResultOrFallback(() => {
         const text = storage.readText(name);
         return text === null ? null : (v.parse(envelopeSchema, JSON.parse(text)).value as Value);
       }, null),
     save: (storage, value) =>
-      getResultOr(() => {
+      getResultOrFallback(() => {
         storage.writeText(name, JSON.stringify(v.parse(envelopeSchema, { version, value })));
         return true;
       }, false),
     remove: (storage) =>
-      getResultOr(() => {
+      getResultOrFallback(() => {
         storage.remove(name);
         return true;
       }, false),

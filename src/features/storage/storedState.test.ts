@@ -51,7 +51,7 @@ const DEFAULT_VALUES: Record<string, unknown> = {
   soundPreferences: null,
 };
 
-const DAMAGE_FUNCTIONS: Record<string, (text: string) => string | undefined> = {
+const CORRUPTIONS: Record<string, (text: string) => string | undefined> = {
   missing: () => undefined,
   empty: () => '',
   truncated: (text) => text.slice(0, text.length / 2),
@@ -91,17 +91,17 @@ test('writes nothing at a first launch', async () => {
 });
 
 describe.each(Object.keys(FIXTURES))('record %s', (name) => {
-  test.each(Object.entries(DAMAGE_FUNCTIONS))(
+  test.each(Object.entries(CORRUPTIONS))(
     'falls back to its default when %s, and every other record is kept',
-    async (_description, damageText) => {
-      const app = await launchWithRecords({ ...FIXTURES, [name]: damageText(FIXTURES[name]!) });
+    async (_description, corruptText) => {
+      const app = await launchWithRecords({ ...FIXTURES, [name]: corruptText(FIXTURES[name]!) });
 
       expect(app.select(selectStoredValues)).toEqual({ ...FIXTURE_VALUES, [name]: DEFAULT_VALUES[name] });
     },
   );
 
   test('is not overwritten by a launch when it has a newer version', async () => {
-    const newerText = DAMAGE_FUNCTIONS['newer-version']!(FIXTURES[name]!);
+    const newerText = CORRUPTIONS['newer-version']!(FIXTURES[name]!);
 
     const app = await launchWithRecords({ ...FIXTURES, [name]: newerText });
 

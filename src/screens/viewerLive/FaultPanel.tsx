@@ -20,7 +20,7 @@ const MOVE_CLOSER = { icon: DoorOpen, title: 'Move closer to the Camera' };
 const OPEN_APP = { icon: Smartphone, title: 'Keep the app open on the Camera' };
 const RESTART = { icon: RotateCcw, title: 'End and start a new session' };
 
-const REMEDIES: Partial<Record<FaultId, ListRowProps[]>> = {
+const RECOVERY_STEPS: Partial<Record<FaultId, ListRowProps[]>> = {
   connectionLost: [MOVE_CLOSER, { icon: Wifi, title: 'Check Wi-Fi on this phone' }],
   audioOutputFailed: [{ icon: PhoneOff, title: 'End any call on this phone' }, RESTART],
   audioLost: [OPEN_APP, MOVE_CLOSER],
@@ -42,9 +42,9 @@ export function FaultPanel({ fault }: { fault: Fault }) {
         contentContainerStyle={[layoutStyles.column, styles.content]}
       >
         <FaultMessage title={fault.title} body={fault.body} />
-        <DividedList style={styles.remedies}>
-          {REMEDIES[fault.id]?.map((remedy) => (
-            <ListRow key={remedy.title} {...remedy} />
+        <DividedList style={styles.recoverySteps}>
+          {RECOVERY_STEPS[fault.id]?.map((recoveryStep) => (
+            <ListRow key={recoveryStep.title} {...recoveryStep} />
           ))}
         </DividedList>
         {fault.id === 'connectionLost' && (
@@ -71,7 +71,7 @@ export function FaultPanel({ fault }: { fault: Fault }) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.xs, paddingTop: spacing.lg },
-  remedies: { flexGrow: 1, justifyContent: 'center' },
+  recoverySteps: { flexGrow: 1, justifyContent: 'center' },
   footer: { paddingTop: spacing.sm },
   silenced: {
     minHeight: sizes.alarmButton,

@@ -12,13 +12,13 @@ import { ZoomableView } from './ZoomableView';
 interface LiveVideoProps {
   aspectRatio: number;
   /** True while Android shows the whole app in a picture-in-picture window. */
-  isMiniature: boolean;
+  isPictureInPicture: boolean;
   onAspectRatioChange(aspectRatio: number): void;
   onTap(): void;
 }
 
 /** The Camera's picture while it is fresh, and a cover otherwise. */
-export function LiveVideo({ aspectRatio, isMiniature, onAspectRatioChange, onTap }: LiveVideoProps) {
+export function LiveVideo({ aspectRatio, isPictureInPicture, onAspectRatioChange, onTap }: LiveVideoProps) {
   const { VideoView } = useServices().views;
   const stream = useVideoStream();
   const isFresh = useAppSelector(selectIsVideoFresh);
@@ -33,7 +33,7 @@ export function LiveVideo({ aspectRatio, isMiniature, onAspectRatioChange, onTap
   );
 
   // Android runs no animation in picture-in-picture, so a zoom could not be reset there.
-  if (isMiniature)
+  if (isPictureInPicture)
     return (
       <>
         {video}

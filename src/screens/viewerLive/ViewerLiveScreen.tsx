@@ -93,7 +93,7 @@ export function ViewerLiveScreen() {
         >
           <LiveVideo
             aspectRatio={aspectRatio}
-            isMiniature={layout === 'pictureInPicture'}
+            isPictureInPicture={layout === 'pictureInPicture'}
             onAspectRatioChange={setAspectRatio}
             onTap={isUpright ? () => setIsFullScreen(layout === 'portrait' && !needsPanel) : showControls}
           />

@@ -31,7 +31,7 @@ export function ZoomableView({ aspectRatio, onTap, children }: ZoomableViewProps
     offsetY.set(0);
   }, [width, aspectRatio, scale, offsetX, offsetY]);
 
-  function moveTo(x: number, y: number) {
+  function setOffset(x: number, y: number) {
     'worklet';
     offsetX.set(clampOffset(x, picture.width * scale.get(), width));
     offsetY.set(clampOffset(y, picture.height * scale.get(), height));
@@ -42,14 +42,14 @@ export function ZoomableView({ aspectRatio, onTap, children }: ZoomableViewProps
     const ratio = nextScale / scale.get();
     scale.set(nextScale);
     // The point between the fingers stays under them.
-    moveTo(
+    setOffset(
       offsetX.get() * ratio + (focalX - width / 2) * (1 - ratio),
       offsetY.get() * ratio + (focalY - height / 2) * (1 - ratio),
     );
   });
   const pan = Gesture.Pan()
     .averageTouches(true)
-    .onChange(({ changeX, changeY }) => moveTo(offsetX.get() + changeX, offsetY.get() + changeY));
+    .onChange(({ changeX, changeY }) => setOffset(offsetX.get() + changeX, offsetY.get() + changeY));
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .maxDelay(250)

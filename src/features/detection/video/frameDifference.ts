@@ -1,6 +1,6 @@
 import {
   computeHistogram,
-  countAbove,
+  countValuesAbove,
   findLevelAtRank,
   LUMA_LEVEL_COUNT,
   sortByCounting,
@@ -34,8 +34,8 @@ function matchHistograms(referencePixels: Uint8Array, pixels: Uint8Array): ToneC
   const sortedPixels = sortByCounting(pixels);
   const minLevels = new Uint8Array(LUMA_LEVEL_COUNT);
   const maxLevels = new Uint8Array(LUMA_LEVEL_COUNT);
-  const highlightRank = pixels.length - countAbove(referenceHistogram, UNCLIPPED_RANGE.max);
-  const shadowRank = pixels.length - countAbove(referenceHistogram, UNCLIPPED_RANGE.min - 1) - 1;
+  const highlightRank = pixels.length - countValuesAbove(referenceHistogram, UNCLIPPED_RANGE.max);
+  const shadowRank = pixels.length - countValuesAbove(referenceHistogram, UNCLIPPED_RANGE.min - 1) - 1;
   let rank = 0;
   referenceHistogram.forEach((count, level) => {
     if (level < UNCLIPPED_RANGE.min) {
@@ -71,11 +71,11 @@ function compareFrames(referencePixels: Uint8Array, pixels: Uint8Array, { minLev
       differenceHistogram[0]!++;
     }
   }
-  const measuredCount = differenceHistogram[0]! + countAbove(differenceHistogram, 0);
+  const measuredCount = differenceHistogram[0]! + countValuesAbove(differenceHistogram, 0);
   const noiseThreshold = NOISE_MULTIPLE * findLevelAtRank(differenceHistogram, measuredCount / 2);
   const threshold = Math.min(MAX_DIFFERENCE_THRESHOLD, Math.max(MIN_DIFFERENCE_THRESHOLD, noiseThreshold));
   return {
-    changedFraction: countAbove(differenceHistogram, threshold) / pixelCount,
+    changedFraction: countValuesAbove(differenceHistogram, threshold) / pixelCount,
     netBrighterFraction: netBrighterCount / pixelCount,
   };
 }

@@ -10,7 +10,7 @@ export function computeHistogram(values: Uint8Array): Uint32Array {
 }
 
 /** The number of values above `level`. */
-export function countAbove(histogram: Uint32Array, level: number): number {
+export function countValuesAbove(histogram: Uint32Array, level: number): number {
   let count = 0;
   for (let index = level + 1; index < LUMA_LEVEL_COUNT; index++) {
     count += histogram[index]!;

@@ -12,11 +12,11 @@ import { measureChangedFraction } from './frameDifference';
 const ROOM = createRoomFrame();
 const PROPERTY_OPTIONS = { seed: 4, numRuns: 100 };
 
-const createRange = (min: number, max: number) => fc.double({ min, max, noNaN: true });
+const createRangeArbitrary = (min: number, max: number) => fc.double({ min, max, noNaN: true });
 const exposureArbitrary = fc.record({
-  gain: createRange(0.6, 1.8),
-  offset: createRange(-30, 30),
-  gamma: createRange(0.8, 1.25),
+  gain: createRangeArbitrary(0.6, 1.8),
+  offset: createRangeArbitrary(-30, 30),
+  gamma: createRangeArbitrary(0.8, 1.25),
 });
 
 describe('motion', () => {
@@ -92,27 +92,41 @@ describe('motion', () => {
 describe('frame difference', () => {
   test('stays under 2% for any change of exposure', () => {
     fc.assert(
-      fc.property(exposureArbitrary, exposureArbitrary, createRange(0, 4), (first, second, noise) => {
-        const drawNormal = createNormalGenerator(1);
-        const [reference, frame] = [first, second].map((exposure) =>
-          applySensor(ROOM, { ...exposure, noise }, drawNormal),
-        );
+      fc.property(
+        exposureArbitrary,
+        exposureArbitrary,
+        createRangeArbitrary(0, 4),
+        (first, second, noise) => {
+          const drawNormal = createNormalGenerator(1);
+          const [reference, frame] = [first, second].map((exposure) =>
+            applySensor(ROOM, { ...exposure, noise }, drawNormal),
+          );
 
-        expect(measureChangedFraction(reference!.pixels, frame!.pixels)).toBeLessThan(0.02);
-      }),
+          expect(measureChangedFraction(reference!.pixels, frame!.pixels)).toBeLessThan(0.02);
+        },
+      ),
       PROPERTY_OPTIONS,
     );
   });
 
   test('exceeds 4% for an object of 6% that appears during a change of exposure', () => {
     fc.assert(
-      fc.property(createRange(0, 1), createRange(0.8, 1.25), createRange(0, 4), (position, gain, noise) => {
-        const drawNormal = createNormalGenerator(1);
-        const reference = applySensor(ROOM, { noise }, drawNormal);
-        const frame = applySensor(addObject(ROOM, { fraction: 0.06, position }), { gain, noise }, drawNormal);
+      fc.property(
+        createRangeArbitrary(0, 1),
+        createRangeArbitrary(0.8, 1.25),
+        createRangeArbitrary(0, 4),
+        (position, gain, noise) => {
+          const drawNormal = createNormalGenerator(1);
+          const reference = applySensor(ROOM, { noise }, drawNormal);
+          const frame = applySensor(
+            addObject(ROOM, { fraction: 0.06, position }),
+            { gain, noise },
+            drawNormal,
+          );
 
-        expect(measureChangedFraction(reference.pixels, frame.pixels)).toBeGreaterThan(0.04);
-      }),
+          expect(measureChangedFraction(reference.pixels, frame.pixels)).toBeGreaterThan(0.04);
+        },
+      ),
       PROPERTY_OPTIONS,
     );
   });

@@ -1,11 +1,11 @@
 import { openRoomCapture } from '../../../media/capture';
-import { followValue } from '../../../services/observable';
+import { observeValue } from '../../../services/observable';
 import { createCleanupScope } from '../../cleanupScope';
 import { pollBattery } from '../batteryPolling';
 import { cameraStatusChanged, selectCameraStatus, selectOppositeFacingMode } from '../cameraStatusSlice';
 import type { CameraController } from '../controllers';
 import { pairingStepChanged } from '../pairingSlice';
-import { obtainPermissions } from '../permissions';
+import { acquirePermissions } from '../permissions';
 import type { SessionContext } from '../sessionContext';
 import { sessionEnded, type EndReason } from '../sessionSlice';
 import { startCameraPairing } from './cameraPairing';
@@ -36,7 +36,7 @@ export function createCameraController(context: SessionContext): CameraControlle
     controllers.videoStream.setValue(capture);
     scope.add(() => controllers.videoStream.setValue(null));
     scope.add(
-      followValue(services.captureTap.interruption, (interruption) =>
+      observeValue(services.captureTap.interruption, (interruption) =>
         store.dispatch(cameraStatusChanged({ interruption })),
       ),
     );
@@ -45,7 +45,7 @@ export function createCameraController(context: SessionContext): CameraControlle
     startCameraPairing(context, scope, { capture, captureControl, onEnd: finishSession });
   }
 
-  void obtainPermissions(context, scope, 'camera', () => void startCapture());
+  void acquirePermissions(context, scope, 'camera', () => void startCapture());
 
   return {
     role: 'camera',

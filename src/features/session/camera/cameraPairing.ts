@@ -74,11 +74,11 @@ export function startCameraPairing(
       showStep({ step: 'showingCode', expiresAtMs, networkName }, code);
     }
 
-    function returnToNewCode(): void {
+    function restartPairing(): void {
       if (isWaiting()) return failSetup();
       store.dispatch(pairingLost());
       offerSession(openListener, network);
-      followNetwork();
+      applyNetworkSelection();
     }
 
     session = createCameraSession(context, sessionScope, {
@@ -91,12 +91,12 @@ export function startCameraPairing(
         store.dispatch(sessionPaired({ id: credentials.sessionId }));
         showStep({ step: 'preparing' });
       },
-      onPairingLost: returnToNewCode,
+      onPairingLost: restartPairing,
       onEnd,
     });
   }
 
-  async function listenOn(network: AvailableInterface): Promise<void> {
+  async function listenOnInterface(network: AvailableInterface): Promise<void> {
     const attemptScope = (listenerScope = createCleanupScope());
     showStep({ step: 'preparing' });
     try {
@@ -116,12 +116,12 @@ export function startCameraPairing(
     }
   }
 
-  function followNetwork(): void {
+  function applyNetworkSelection(): void {
     const selection = selectLocalInterface(localNetwork.interfaces.getValue());
     if (!isWaiting() || JSON.stringify(selection) === appliedSelection) return;
     appliedSelection = JSON.stringify(selection);
     closeListener();
-    if (selection.status === 'available') void listenOn(selection);
+    if (selection.status === 'available') void listenOnInterface(selection);
     else if (selection.status === 'noNetwork') showStep({ step: 'noNetwork' });
     else showStep({ step: 'unsupportedAddress', kind: selection.kind });
   }
@@ -136,10 +136,10 @@ export function startCameraPairing(
   scope.add(closeListener);
   scope.add(
     localNetwork.interfaces.subscribe(() => {
-      followNetwork();
+      applyNetworkSelection();
       if (!isWaiting()) reopenListener();
     }),
   );
   scope.add(subscribeToForeground(background.visibility, reopenListener));
-  followNetwork();
+  applyNetworkSelection();
 }

@@ -58,14 +58,14 @@ export function createCameraTalk(
   }
 
   /** Reports speech as audible only while its samples are played. */
-  function watchPlayout(watchScope: CleanupScope): void {
+  function pollPlayout(pollScope: CleanupScope): void {
     const reportAudible = (isTalkAudible: boolean) => store.dispatch(cameraStatusChanged({ isTalkAudible }));
     const silenceWatchdog = createWatchdog(clock, () => reportAudible(false));
     let previousSampleCount = Infinity;
 
     async function readPlayout(): Promise<void> {
       const counters = await peer?.readCounters().catch(() => undefined);
-      if (counters === undefined || watchScope.isDisposed()) return;
+      if (counters === undefined || pollScope.isDisposed()) return;
       if (counters.playedSampleCount > previousSampleCount) {
         reportAudible(true);
         silenceWatchdog.restart(TALK_REPEAT_INTERVAL_MS);
@@ -74,9 +74,9 @@ export function createCameraTalk(
     }
 
     void readPlayout();
-    watchScope.add(() => reportAudible(false));
-    watchScope.add(silenceWatchdog.stop);
-    watchScope.add(clock.setInterval(() => void readPlayout(), PLAYOUT_POLL_INTERVAL_MS));
+    pollScope.add(() => reportAudible(false));
+    pollScope.add(silenceWatchdog.stop);
+    pollScope.add(clock.setInterval(() => void readPlayout(), PLAYOUT_POLL_INTERVAL_MS));
   }
 
   function beginPress(): void {
@@ -90,7 +90,7 @@ export function createCameraTalk(
     captureTap.setMicrophoneMuted(true);
     pressScope.add(() => peer?.setVolume(0));
     peer?.setVolume(1);
-    watchPlayout(pressScope);
+    pollPlayout(pressScope);
   }
 
   function endPress(): void {

@@ -13,7 +13,7 @@ interface InterruptionOptions {
   onResume(): void;
 }
 
-export interface InterruptionFollower {
+export interface InterruptionObserver {
   notifyLinkConfirmed(): void;
 }
 
@@ -21,11 +21,11 @@ export interface InterruptionFollower {
  * Pauses the session while a call holds the Viewer's audio. iOS suspends the app during a call, so afterwards
  * the pause lasts until the link is confirmed: a reconnection that takes a moment sounds no alarm.
  */
-export function followAudioInterruptions(
+export function observeAudioInterruptions(
   { store, services }: SessionContext,
   scope: CleanupScope,
   { link, onResume }: InterruptionOptions,
-): InterruptionFollower {
+): InterruptionObserver {
   const { isInterrupted } = services.audioSession;
   const resumeWatchdog = createWatchdog(services.clock, () => setPaused(false));
   scope.add(resumeWatchdog.stop);

@@ -30,7 +30,7 @@ export interface ViewerConnector {
   stop(): void;
 }
 
-const IGNORING_HANDLERS: ChannelHandlers<CameraMessage> = {
+const NO_OP_HANDLERS: ChannelHandlers<CameraMessage> = {
   onMessage: () => undefined,
   onClose: () => undefined,
   onDecryptFailure: () => undefined,
@@ -74,7 +74,7 @@ export function createViewerConnector(
       // The OS routed the connection over a VPN or cellular interface.
       channel.close();
       handleFailure('refused');
-      return IGNORING_HANDLERS;
+      return NO_OP_HANDLERS;
     }
     cancelAttempt = null;
     isRunning = false;

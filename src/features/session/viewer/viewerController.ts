@@ -5,7 +5,7 @@ import { createCleanupScope } from '../../cleanupScope';
 import { pausePlayback } from '../../sounds/playbackCommands';
 import type { ViewerController } from '../controllers';
 import { pairingStepChanged, selectPairingStep, type ScanProblem } from '../pairingSlice';
-import { obtainPermissions, requestPermission } from '../permissions';
+import { acquirePermissions, requestPermission } from '../permissions';
 import type { SessionContext } from '../sessionContext';
 import {
   pairingLost,
@@ -37,7 +37,7 @@ export function createViewerController(context: SessionContext): ViewerControlle
     store.dispatch(pairingStepChanged({ step: 'scanning', problem }));
   }
 
-  function abandonSession(): void {
+  function discardSession(): void {
     sessionScope.dispose();
     session = null;
     store.dispatch(pairingLost());
@@ -45,7 +45,7 @@ export function createViewerController(context: SessionContext): ViewerControlle
 
   function failPairing(problem: ScanProblem | null): void {
     showScanner(problem);
-    abandonSession();
+    discardSession();
   }
 
   function finishSession(reason: EndReason): void {
@@ -54,8 +54,8 @@ export function createViewerController(context: SessionContext): ViewerControlle
     scope.dispose();
   }
 
-  function connectTo(payload: PairingPayload): void {
-    abandonSession();
+  function startPairing(payload: PairingPayload): void {
+    discardSession();
     sessionScope = createCleanupScope();
     store.dispatch(pairingStepChanged({ step: 'connecting' }));
     // The phones' clocks may differ by hours, so `exp` only selects the wording of a failure.
@@ -119,7 +119,7 @@ export function createViewerController(context: SessionContext): ViewerControlle
     const network = selectLocalInterface(localNetwork.interfaces.getValue());
     if (network.status !== 'available') return failPairing(network.status);
     lastScannedText = text;
-    connectTo(result.payload);
+    startPairing(result.payload);
   }
 
   localNetwork.setWifiBinding(true);
@@ -129,7 +129,7 @@ export function createViewerController(context: SessionContext): ViewerControlle
     lastScannedText = null;
     localNetwork.setWifiBinding(false);
   });
-  void obtainPermissions(context, scope, 'viewer', () => showScanner(null));
+  void acquirePermissions(context, scope, 'viewer', () => showScanner(null));
 
   return {
     role: 'viewer',

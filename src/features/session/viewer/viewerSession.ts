@@ -19,7 +19,7 @@ import { momentReceived } from '../momentsSlice';
 import type { SessionContext } from '../sessionContext';
 import { selectSessionState, sessionStarted, timeLimitApproached, type EndReason } from '../sessionSlice';
 import { PING_INTERVAL_MS, SESSION_TIME_LIMIT_MS, TIME_LIMIT_NOTICE_MS } from '../timeouts';
-import { followAudioInterruptions } from './audioInterruptions';
+import { observeAudioInterruptions } from './audioInterruptions';
 import { startDetectionMonitor } from './detectionMonitor';
 import { startSoundHistory, type SoundHistory } from './soundHistory';
 import { createViewerConnector } from './viewerConnector';
@@ -90,7 +90,7 @@ export function createViewerSession(
     onDecryptFailure,
   });
   const talk = createViewerTalk(context, scope, { credentials, link, onDecryptFailure });
-  const interruptions = followAudioInterruptions(context, scope, { link, onResume: stream.awaitMedia });
+  const interruptions = observeAudioInterruptions(context, scope, { link, onResume: stream.awaitMedia });
   const detectionMonitor = startDetectionMonitor(context, scope);
   const missedPongWatchdog = createWatchdog(clock, connector.start);
   scope.add(missedPongWatchdog.stop);
