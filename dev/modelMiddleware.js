@@ -14,7 +14,7 @@ function listRoutes(urlPrefix, directory) {
     .map((fileName) => [urlPrefix + fileName, path.join(directory, fileName)]);
 }
 
-/** Serves the detection models and LiteRT's WebAssembly build. `/has-models` tells whether it does. */
+/** Serves the detection models and LiteRT's WebAssembly build. `/has-models` reports whether it does. */
 function createModelMiddleware(modelDirectory, nextMiddleware) {
   const wasmDirectory = path.join(path.dirname(require.resolve('@litertjs/core')), '../wasm');
   const filePathsByUrl = new Map(

@@ -13,7 +13,7 @@ interface EncodedStreamSource {
 }
 
 export interface BrowserFrameCryptors extends Pick<WebRtcService, 'attachEncryptor' | 'attachDecryptor'> {
-  /** Damages the next frame that this phone sends, after it is sealed. */
+  /** Corrupts the next frame that this phone sends, after it is sealed. */
   corruptNextFrame(): void;
   /** Makes every encryptor that is attached from now on seal with a random key. */
   enableWrongKey(): void;

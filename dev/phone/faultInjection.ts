@@ -7,7 +7,7 @@ export interface FaultInjection {
   /** Inverts one bit of the next sealed control frame that this device sends. */
   corruptNextControlFrame(): void;
   /**
-   * Seals the next outgoing media track with a damaged key, so that its frames fail authentication as
+   * Seals the next outgoing media track with a corrupted key, so that its frames fail authentication as
    * corrupted ones do. The phone's frame cryptor gives JavaScript no access to the frames themselves.
    */
   corruptNextMediaTrack(): void;

@@ -1,7 +1,7 @@
 import type { ThermalState } from '../services/power';
 import type { FacingMode, MediaStream, VideoConstraints, WebRtcService } from '../services/webRtc';
 
-/** Phones encode VP8 in software, so the frame rate decides how hot the Camera gets. */
+/** Phones encode VP8 in software, so the frame rate determines the Camera's thermal load. */
 export const FRAME_RATE_BY_THERMAL_STATE: Record<ThermalState, number> = {
   nominal: 15,
   high: 8,

@@ -12,7 +12,7 @@ import type { CameraSupervisor } from './cameraSupervisor';
 import { GuardedPeerConnection } from './webRtcConnection';
 import { attachFrameCryptor } from './webRtcFrameCryptor';
 
-/** The service hands out the library's own objects. This recovers their type when they come back. */
+/** The service returns the library's own objects. This recovers their type in an argument. */
 function castInstance<Instance>(value: unknown, constructor: new (...args: never[]) => Instance): Instance {
   if (value instanceof constructor) return value;
   throw new TypeError(`Expected an instance of ${constructor.name} from this WebRTC service`);

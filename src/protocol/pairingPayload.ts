@@ -10,7 +10,7 @@ export const PAIRING_CODE_LIFETIME_MS = 300_000;
 
 const PAIRING_VERSION = 1;
 const FINGERPRINT_LENGTH = 32;
-/** A version 1 code has about 210 characters. The rest is room for later versions. */
+/** A version 1 code has about 210 characters. The rest is reserved for later versions. */
 const MAX_CODE_LENGTH = 1_024;
 
 function isBase64OfLength(text: string, byteCount: number): boolean {

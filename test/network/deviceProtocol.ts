@@ -3,7 +3,7 @@ import type { EndReason, SessionState } from '../../src/features/session/session
 import type { Moment } from '../../src/protocol/moment';
 import type { Classification } from '../../src/services/classifiers';
 
-/** What a test asks a device process to do, as its user or its surroundings would. */
+/** A user action or a classifier input that a test sends to a device process. */
 export type DeviceCommand =
   | { type: 'scanCode'; code: string }
   | { type: 'startMonitoring' }

@@ -75,7 +75,7 @@ function createInvariantChecker({ viewer, clock }: TestSession) {
   const lastMedia = { audio: { count: -1, atMs: 0 }, video: { count: -1, atMs: 0 } };
   let lastAccountedAtMs = clock.getMonotonicMs();
 
-  /** True while the user has been told, or has chosen, that the room cannot be heard. */
+  /** True while missing audio is reported by an alarm or a pause, or is caused by push-to-talk. */
   function isAudioLossAccountedFor() {
     const { session, alerts, viewer: controls } = viewer.store.getState();
     const isSilenced = alerts.silencedFaultIds.length > 0;

@@ -12,14 +12,14 @@ import type {
 } from '../../src/services/webRtc';
 
 const PACKET_INTERVAL_MS = 100;
-/** Like libwebrtc, ICE gives up after this time without a packet, and only an ICE restart recovers it. */
+/** Like libwebrtc, ICE fails after this time without a packet, and only an ICE restart recovers it. */
 const ICE_FAILURE_TIMEOUT_MS = 15_000;
 /** Gathered beside the LAN address, as on a phone with mobile data. */
 export const CELLULAR_ADDRESS = '10.200.0.9';
 
 export interface MediaFrame {
   kind: string;
-  /** Stands in for the ciphertext: it decrypts only with an equal key. Null for a plaintext frame. */
+  /** Models the ciphertext: it decrypts only with an equal key. Null for a plaintext frame. */
   key: string | null;
 }
 

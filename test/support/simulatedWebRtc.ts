@@ -22,7 +22,7 @@ export interface SimulatedWebRtc extends WebRtcService {
   /** Stops this device's frames of `kind` while the connection stays up. */
   setCaptureFrozen(kind: MediaKind, isFrozen: boolean): void;
   setCaptureFailing(isFailing: boolean): void;
-  /** Damages the next sealed frame that this device sends. */
+  /** Corrupts the next sealed frame that this device sends. */
   corruptNextFrame(): void;
   /** The gain of the remote audio track, or null before there is one. */
   getPlayoutVolume(): number | null;

@@ -27,7 +27,7 @@ export function startWatchdogNotification(store: StoreApi, services: Services, s
         title: 'Monitoring stopped',
         body: `This phone closed or paused Baby Monitor. ${CHECK_ON_BABY}`,
       },
-      // iOS suspends the app during a call, which the user has been told about.
+      // iOS suspends the app during a call, which the pause warning has already reported.
       isPaused ? PAUSED_OUTAGE_TIMEOUT_MS : DELAY_MS,
     );
   }

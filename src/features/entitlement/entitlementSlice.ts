@@ -5,7 +5,7 @@ import { advanceTrial, createTrial, DAY_MS, getRemainingTrialMs, type Trial } fr
 /** A purchase that was requested and is not yet both stored and confirmed to the store. */
 export interface UnfinishedPurchase {
   requestedAtMs: number;
-  /** True once the store has said that it waits for approval or payment. */
+  /** True once the store has reported that it waits for approval or payment. */
   isPending: boolean;
 }
 

@@ -66,7 +66,7 @@ function synchronizeSetting<Value>(
   };
 }
 
-/** The only owner of the audio mode, the background activity, keep-awake and picture-in-picture enablement. */
+/** Owns the audio mode, the background activity, picture-in-picture and a session's keep-awake. */
 export function startDeviceEffects(store: StoreApi, services: Services): Unsubscribe {
   const { audioSession, background, clock, display, pictureInPicture } = services;
   const scope = createCleanupScope();

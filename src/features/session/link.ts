@@ -18,7 +18,7 @@ type Unsequenced<Message> = Message extends unknown ? Omit<Message, 'seq'> & { s
 interface LinkOptions<Incoming> {
   /** Receives every message except `end`. */
   onMessage(message: Incoming): void;
-  /** The current channel is gone. The session continues if another one is attached in time. */
+  /** The current channel has closed. The session continues if another one is attached in time. */
   onChannelClosed?(): void;
   /** The link timed out, or the peer cancelled, before Start. */
   onPairingLost(): void;
@@ -28,14 +28,14 @@ interface LinkOptions<Incoming> {
 
 /**
  * The control connection of one session across all of its TCP connections. Both roles use it. Disposing its
- * scope tells the peer that the session has ended or, before Start, that the pairing is cancelled.
+ * scope sends `end` with the session's end reason or, before Start, with `cancelled`.
  */
 interface Link<Outgoing, Incoming> {
   /** Replaces the current channel. */
   attachChannel(channel: ControlChannel<Outgoing>): ChannelHandlers<Incoming>;
   /** Records proof that the link works in both directions, and restarts `LINK_TIMEOUT_MS`. */
   confirmLink(): void;
-  /** Drops the message while there is no channel. The sender repeats what matters after a reconnection. */
+  /** Drops the message while there is no channel. The sender repeats its state after a reconnection. */
   send(message: Unsequenced<Outgoing>): void;
 }
 

@@ -8,7 +8,7 @@ import { importedSoundsRecord } from './soundRecords';
 import { createUniqueTitle } from './trackTitle';
 
 export const MAX_IMPORT_COUNT = 20;
-/** File managers disagree on the size of a megabyte. This is the larger one, so no "30 MB" file is refused. */
+/** 30 MiB, so that a file of "30 MB" is accepted whether a file manager counts in MB or in MiB. */
 export const MAX_IMPORT_BYTES = 30 * 1024 * 1024;
 /** An import leaves this much storage free, so that the app's records can still be written. */
 const RESERVED_BYTES = 1024 * 1024;

@@ -44,7 +44,7 @@ const initialState: SoundsState = {
 };
 
 function setIntent(state: SoundsState, intent: PlaybackIntent) {
-  // A timer that has begun its fade-out is spent, whatever ends the fade-out.
+  // A timer whose fade-out has begun is cleared, whatever ends the fade-out.
   if (intent === 'stopped' || state.intent === 'fadingOut') state.timerEndsAtMs = null;
   state.intent = intent;
 }

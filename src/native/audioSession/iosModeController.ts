@@ -44,7 +44,7 @@ async function configureLibraries() {
   await configureExpoAudio('doNotMix');
 }
 
-/** Makes WebRTC, which sets the category whenever its engine starts or stops, agree with `mode`. */
+/** Makes WebRTC, which sets the category whenever its engine starts or stops, use that of `mode`. */
 function applyWebRtcPolicy(mode: AudioMode): SessionCategory {
   const recording = CATEGORIES[mode === 'camera' ? 'camera' : 'viewerTalk'];
   AudioDeviceModule.setAutomaticAudioSessionConfiguration({

@@ -55,7 +55,7 @@ export async function expectSilentAudio(phone: PhoneDriver): Promise<void> {
   await expect.poll(() => measureAudioEnergy(phone)).toBeLessThan(MAX_SILENCE_ENERGY);
 }
 
-/** Returns a function that tells whether a video element of `phone` has received a frame since this call. */
+/** Returns a function that reports whether a video element of `phone` has received a frame since this call. */
 export async function observeVideoFrames(phone: PhoneDriver): Promise<() => Promise<boolean>> {
   const observation = await phone.screen.locator('body').evaluateHandle((body) => {
     const result = { hasFrame: false };

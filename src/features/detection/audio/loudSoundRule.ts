@@ -20,7 +20,7 @@ export interface LoudSoundRule {
   relearnAmbientLevel(): void;
 }
 
-/** A block is loud when any band stands `marginDb` above its ambient level. */
+/** A block is loud when any band exceeds its ambient level by `marginDb`. */
 export function createLoudSoundRule(marginDb: number): LoudSoundRule {
   const ambientLevels = BAND_CENTERS_HZ.map(createAmbientLevel);
   let remainingLearningMs = INITIAL_LEARNING_MS;

@@ -13,10 +13,10 @@ const CLASSIFICATION_INTERVALS_MS = {
   active: 300,
   /** Crying is confirmed, so a result only extends it. */
   crying: 700,
-  /** The sound is steady. These requests also show that the classifier still answers. */
+  /** The sound is steady. These requests also show that the classifier still responds. */
   idle: 1_900,
 };
-/** A loud sound is reported after this delay, in which the cry rule can claim it. */
+/** A loud sound is reported after this delay, in which the cry rule can classify it as crying. */
 const LOUD_SOUND_DELAY_MS = 1_000;
 /** Loud blocks up to this long after crying belong to it. */
 const CRY_HOLD_MS = 10_000;

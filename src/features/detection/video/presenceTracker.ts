@@ -1,11 +1,11 @@
 import type { TimeSpan } from '../momentTracker';
 
-/** Time without a sighting after which the subject is absent. */
+/** Time without a detection after which the subject is absent. */
 const ABSENCE_TIMEOUT_MS = 10_000;
 /** A subject that is present stays so at this fraction of the threshold. */
 const HOLD_THRESHOLD_RATIO = 0.75;
 
-/** `seen` is a sighting of a subject that was already present. */
+/** `seen` is a detection of a subject that was already present. */
 export interface PresenceEvent {
   kind: 'appeared' | 'seen' | 'left';
   span: TimeSpan;
@@ -21,7 +21,7 @@ export interface PresenceTracker {
 
 /**
  * Turns per-frame confidences for one class into appearances and absences. The subject starts absent.
- * An appearance takes two consecutive sightings, because a person half in the frame can score as a pet.
+ * An appearance takes two consecutive detections, because a person half in the frame can score as a pet.
  */
 export function createPresenceTracker(threshold: number): PresenceTracker {
   let isPresent = false;

@@ -78,7 +78,7 @@ export function createCameraSession(
     sendSignal: (body) => link.send({ t: 'signal', body }),
     onPrepared,
     onDecryptFailure: () => onEnd('decryptFail'),
-    // After Start the Viewer notices missing media, raises the fault and requests ICE restarts.
+    // After Start the Viewer detects missing media, raises the fault and requests ICE restarts.
     onError() {
       if (!selectIsStarted(store.getState())) onPairingLost();
     },

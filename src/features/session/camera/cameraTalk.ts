@@ -12,7 +12,7 @@ import { TALK_REPEAT_INTERVAL_MS } from '../timeouts';
 
 /** Ends a press whose release message was lost. */
 const PRESS_TIMEOUT_MS = 3 * TALK_REPEAT_INTERVAL_MS;
-/** Lets the last word leave the jitter buffer and the speaker before the microphone is unmuted. */
+/** Time for the jitter buffer to drain before the microphone is unmuted. */
 const RELEASE_DELAY_MS = 250;
 const PLAYOUT_POLL_INTERVAL_MS = 100;
 

@@ -19,7 +19,7 @@ export interface InterruptionObserver {
 
 /**
  * Pauses the session while a call holds the Viewer's audio. iOS suspends the app during a call, so afterwards
- * the pause lasts until the link is confirmed: a reconnection that takes a moment sounds no alarm.
+ * the pause lasts until the link is confirmed: a reconnection within `LINK_TIMEOUT_MS` raises no alarm.
  */
 export function observeAudioInterruptions(
   { store, services }: SessionContext,

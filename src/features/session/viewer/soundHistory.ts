@@ -43,7 +43,7 @@ export function startSoundHistory({ store, services }: SessionContext, scope: Cl
     addLevel(level) {
       peakLevel = Math.max(peakLevel ?? 0, level);
       const { soundLevel, device } = store.getState();
-      // Nobody sees the meter in the background, so the store is spared five actions a second.
+      // The meter is not visible in the background, so this skips five actions per second there.
       if (device.visibility === 'foreground' && level !== soundLevel.level) {
         store.dispatch(soundLevelReceived(level));
       }

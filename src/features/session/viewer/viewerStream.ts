@@ -16,7 +16,7 @@ import { startMediaMonitor, type MediaMonitor } from './mediaMonitor';
 
 /** Picture-in-picture is reported just after the app leaves the foreground. The delay spans that gap. */
 const VIDEO_PAUSE_DELAY_MS = 1_000;
-/** Both phones are in one room at Start, so the sound rises slowly enough to mute feedback. */
+/** Both phones are in one room at Start, so the volume rises slowly enough for the user to mute feedback. */
 const FADE_IN_DURATION_MS = 1_800;
 const FADE_IN_START_VOLUME = 0.1;
 
@@ -45,7 +45,7 @@ function selectIsStreamAudible(state: RootState): boolean {
   return selectIsStarted(state) && !state.viewer.isMuted && !isSilencedByLock;
 }
 
-/** Receives the Camera's audio and video, and requests video only while someone can see it. */
+/** Receives the Camera's audio and video, and requests video only while it is visible. */
 export function createViewerStream(
   context: SessionContext,
   scope: CleanupScope,
@@ -70,7 +70,7 @@ export function createViewerStream(
       onConnected();
     },
     onDecryptFailure,
-    // Missing media is what matters: the connect timeout or the monitor reports it, whatever the cause.
+    // The connect timeout or the media monitor reports the missing media that any error causes.
     onError: () => undefined,
   });
   scope.add(peer.close);

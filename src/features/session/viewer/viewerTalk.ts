@@ -12,7 +12,7 @@ import type { SessionContext } from '../sessionContext';
 import { TALK_REPEAT_INTERVAL_MS } from '../timeouts';
 import { selectViewer, talkFailed, talkReleased } from '../viewerSlice';
 
-/** The room is muted during a press, so one that is never released must not last. */
+/** Limits a press that is never released, because the Camera's microphone is muted during it. */
 const MAX_PRESS_DURATION_MS = 60_000;
 
 interface ViewerTalkOptions {
