@@ -38,7 +38,7 @@ test.each([
   [15_000, 15],
   [1_200, 2],
   [0, 1],
-])('hands a delay of %i ms to the OS as %i s', async (delayMs, seconds) => {
+])('passes a delay of %i ms to the OS as %i s', async (delayMs, seconds) => {
   createNotificationService().schedule(ALARM, delayMs);
   await flushPromises();
 

@@ -85,11 +85,14 @@ test('renames a file', async () => {
   expect([service.listFiles(), service.getSizeBytes('sound.mp3')]).toEqual([['sound.mp3'], CONTENT.length]);
 });
 
-test('removes a file, and ignores a missing one', async () => {
+test('removes a file', async () => {
   await storeFile('copy');
 
   service.removeFile('copy');
-  service.removeFile('copy');
 
   expect(service.listFiles()).toEqual([]);
+});
+
+test('ignores the removal of a missing file', () => {
+  expect(() => service.removeFile('copy')).not.toThrow();
 });

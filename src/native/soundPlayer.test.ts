@@ -174,7 +174,7 @@ describe('probeFile', () => {
     expect(await createSoundPlayerService().probeFile('a.mp3')).toBeNull();
   });
 
-  test('resolves with null when the player never answers', async () => {
+  test('resolves with null when the player never responds', async () => {
     jest.useFakeTimers();
     const result = createSoundPlayerService().probeFile('a.mp3');
 

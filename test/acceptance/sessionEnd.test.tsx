@@ -112,13 +112,20 @@ describe('Hold to Stop', () => {
 });
 
 describe('Summary', () => {
-  test('shows the duration, and marks a disabled detector as off', async () => {
+  test('shows the duration', async () => {
     const { viewer } = await renderLiveSession();
     await viewer.advanceTime(97_000);
 
     await endSessionOnViewer(viewer);
 
     expect(viewer.screen.getByRole('heading', { name: 'Summary, 1 min 40 s' })).toBeOnTheScreen();
+  });
+
+  test('marks a disabled detector as off', async () => {
+    const { viewer } = await renderLiveSession();
+
+    await endSessionOnViewer(viewer);
+
     expect(viewer.screen.getByLabelText('Pets: Off')).toBeOnTheScreen();
   });
 

@@ -89,7 +89,7 @@ test('the quiet time counts whole minutes', async () => {
   expect(viewer.screen.getByRole('heading', { name: 'Quiet for 2 min' })).toBeOnTheScreen();
 });
 
-test('Mute silences the stream and says that alerts continue', async () => {
+test('Mute silences the stream and shows that alerts continue', async () => {
   const { viewer } = await renderLiveSession();
 
   await viewer.tapButton('Mute');
@@ -162,14 +162,14 @@ describe('push-to-talk', () => {
     return session;
   }
 
-  test('shows on both devices that speech is going through', async () => {
+  test('shows on both devices that speech is audible', async () => {
     const { camera, viewer } = await renderTalkingSession();
 
     expect(viewer.screen.getByRole('heading', { name: 'You’re talking' })).toBeOnTheScreen();
     expect(camera.screen.getByText('The Viewer is talking')).toBeOnTheScreen();
   });
 
-  test('does not claim that speech is going through while packets are dropped', async () => {
+  test('does not show speech as audible while packets are dropped', async () => {
     const { viewer } = await renderLiveSession();
     viewer.host.setLinkUp(false);
 

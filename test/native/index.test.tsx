@@ -90,8 +90,11 @@ describe('index.ts, from launch to Camera Setup', () => {
     expect(parsePairingPayload(pairingCode)).toMatchObject({ ok: true, payload: { host: WIFI_ADDRESS } });
   });
 
-  test('hides the splash screen and keeps the display awake', () => {
+  test('hides the splash screen', () => {
     expect(displayState.isSplashScreenHeld).toBe(false);
+  });
+
+  test('keeps the display awake', () => {
     expect(displayState.keepAwakeTags.size).toBe(1);
   });
 

@@ -21,7 +21,9 @@ async function createConnectedPeers() {
   const enabledCryptorCounts: Partial<Record<Signal['kind'], number>> = {};
 
   function recordSignal(signal: Signal): Signal {
-    enabledCryptorCounts[signal.kind] = [...bridge.cryptorsById.values()].filter((c) => c.isEnabled).length;
+    enabledCryptorCounts[signal.kind] = [...bridge.cryptorsById.values()].filter(
+      ({ isEnabled }) => isEnabled,
+    ).length;
     return signal;
   }
 

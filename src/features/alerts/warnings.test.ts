@@ -44,17 +44,25 @@ describe('the Camera battery', () => {
   });
 });
 
-test('a hot Camera is announced and lowers its frame rate', async () => {
-  const session = await createLiveSession();
+describe('a high thermal state on the Camera', () => {
+  async function createHotSession() {
+    const session = await createLiveSession();
+    session.camera.services.power.setThermalState('high');
+    await session.clock.advanceTime(5_000);
+    return session;
+  }
 
-  session.camera.services.power.setThermalState('high');
-  await session.clock.advanceTime(5_000);
+  test('is announced', async () => {
+    expect(listNotificationTitles(await createHotSession())).toEqual(['The Camera is getting hot']);
+  });
 
-  expect(listNotificationTitles(session)).toEqual(['The Camera is getting hot']);
-  expect(session.camera.services.webRtc.getVideoConstraints()?.frameRate).toBe(8);
-  const [, videoTransceiver] =
-    session.camera.services.webRtc.getOpenConnections()[0]?.getTransceivers() ?? [];
-  expect(videoTransceiver?.encoding.maxFramerate).toBe(8);
+  test('lowers the capture and encoder frame rates', async () => {
+    const { webRtc } = (await createHotSession()).camera.services;
+
+    const [, videoTransceiver] = webRtc.getOpenConnections()[0]?.getTransceivers() ?? [];
+    expect(webRtc.getVideoConstraints()?.frameRate).toBe(8);
+    expect(videoTransceiver?.encoding.maxFramerate).toBe(8);
+  });
 });
 
 test('a further unavailable detector is shown after the first warning was dismissed', async () => {

@@ -24,7 +24,7 @@ describe('classifier faults', () => {
     expect(statuses).toMatchObject([{ unavailableDetectors: ['cry'] }]);
   });
 
-  test('reports only the enabled image detectors when the image classifier stops answering', async () => {
+  test('reports only the enabled image detectors when the image classifier stops responding', async () => {
     const { classifiers, statuses, runUntil } = createDetectionFixture({
       detectors: ['cry', 'motion', 'person', 'empty'],
     });

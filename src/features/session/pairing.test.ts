@@ -102,7 +102,7 @@ describe('a valid code', () => {
     expect(session.viewer.select(selectSessionState)).toBe('live');
   });
 
-  test('stays out of the store', async () => {
+  test('is not in the store', async () => {
     const { camera } = await createWaitingSession();
     const { key } = JSON.parse(readPairingCode(camera));
 
@@ -135,13 +135,13 @@ describe('expiry', () => {
 
   test.each([3_000, 20_000])(
     'reports an old code of an unreachable Camera as expired after %d ms',
-    async (ms) => {
+    async (durationMs) => {
       const session = await createWaitingSession();
       const code = readPairingCode(session.camera);
       await session.clock.advanceTime(360_000);
       session.camera.setWifiEnabled(false);
 
-      await scanText(session, code, ms);
+      await scanText(session, code, durationMs);
 
       expect(session.viewer.select(selectPairingStep)).toEqual({ step: 'scanning', problem: 'expired' });
     },
@@ -159,7 +159,7 @@ describe('expiry', () => {
 describe('a refused code', () => {
   test.each([
     ['invalid', () => 'https://example.com'],
-    ['nonLocalHost', (payload: object) => JSON.stringify({ ...payload, host: '8.8.8.8' })],
+    ['nonLocalHost', (payload: object) => JSON.stringify({ ...payload, host: '203.0.113.5' })],
     ['unsupportedVersion', (payload: object) => JSON.stringify({ ...payload, v: 2 })],
   ])('with problem %s opens no socket', async (problem, createText) => {
     const session = await createWaitingSession();
@@ -171,7 +171,7 @@ describe('a refused code', () => {
     expect(createConnection).not.toHaveBeenCalled();
   });
 
-  test('does not disturb an attempt that is under way', async () => {
+  test('does not interrupt an attempt in progress', async () => {
     const session = await createWaitingSession();
     session.viewer.dispatch(scanCode(readPairingCode(session.camera)));
 

@@ -48,7 +48,7 @@ describe('decryption failure', () => {
     },
   );
 
-  test('is what an offer with another fingerprint causes, before any frame is decoded', async () => {
+  test('ends both sides when the offer has another fingerprint', async () => {
     const session = await createWaitingSession();
     const payload = JSON.parse(readPairingCode(session.camera));
 
@@ -60,7 +60,7 @@ describe('decryption failure', () => {
     expect(getEndReasons(session)).toEqual({ camera: 'decryptFail', viewer: 'decryptFail' });
   });
 
-  test('sounds no alarm before Start, when the Viewer is still beside the cot', async () => {
+  test('raises no alarm before Start', async () => {
     const { camera, viewer, clock } = await createPairedSession();
 
     camera.services.webRtc.corruptNextFrame();

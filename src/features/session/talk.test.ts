@@ -59,7 +59,7 @@ test('the Camera unmutes by itself when the release message is lost', async () =
   expect(camera.services.captureTap.isMicrophoneMuted()).toBe(false);
 });
 
-test('speech is not shown as going through when its packets do not arrive', async () => {
+test('the talk status is connecting while its packets do not arrive', async () => {
   const { viewer, clock } = await createTalkingSession();
 
   viewer.services.webRtc.setCaptureFrozen('audio', true);

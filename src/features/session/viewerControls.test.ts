@@ -74,7 +74,7 @@ describe('a locked Viewer', () => {
     expect([statusBeforeFrame, viewer.select(selectLiveStatus)]).toEqual(['resumingVideo', 'live']);
   });
 
-  test('gets video again when the request to resume it was made during an outage', async () => {
+  test('receives video again when the request to resume it was made during an outage', async () => {
     const { viewer, clock } = await createLiveSession();
     viewer.services.background.visibility.setValue('locked');
     await clock.advanceTime(5_000);
@@ -89,7 +89,7 @@ describe('a locked Viewer', () => {
   });
 });
 
-test('picture-in-picture keeps the video coming in the background', async () => {
+test('picture-in-picture keeps video enabled in the background', async () => {
   const { viewer, clock } = await createLiveSession();
 
   viewer.services.background.visibility.setValue('background');

@@ -43,7 +43,7 @@ describe('import', () => {
     },
   );
 
-  test('keeps two files with one name apart', async () => {
+  test('gives two files with one name distinct titles and paths', async () => {
     const app = await launchAppWithImport();
 
     await importFile(app, { name: 'Lullaby.mp3' });
@@ -184,7 +184,7 @@ describe('launch', () => {
     expect(app.services.soundFiles.listFiles()).toEqual([]);
   });
 
-  test('recovers every file when the record is damaged', async () => {
+  test('recovers every file when the record is corrupt', async () => {
     const app = await launchAppWithImport();
     await importFile(app, { name: 'Second.mp3' });
 

@@ -182,7 +182,7 @@ describe('changes made by the OS', () => {
     expect([isPlaying(), services.audioSession.getMode()]).toEqual([false, 'idle']);
   });
 
-  test('is audible at once after a lock-screen resume, even if the pause cut a fade-in short', async () => {
+  test('is audible at once after a lock-screen resume, even if the pause interrupted a fade-in', async () => {
     const { dispatch, services, player } = await launchPlayingApp();
     dispatch(playTrack({ trackId: 'ocean', isUnlocked: false }));
     player.status.setValue('paused');

@@ -51,10 +51,15 @@ test('lets expo-audio play in the background and in silent mode', async () => {
 });
 
 if (Platform.OS === 'ios') {
-  test("activates WebRTC's audio session policy and disables voice processing", async () => {
+  test("activates WebRTC's audio session policy", async () => {
     const { webRtc } = await createFixture('camera');
 
     expect(webRtc.activeHookNames.size).toBe(0);
+  });
+
+  test('disables voice processing', async () => {
+    const { webRtc } = await createFixture('camera');
+
     expect(webRtc.isVoiceProcessingEnabled).toBe(false);
   });
 
@@ -124,7 +129,7 @@ if (Platform.OS === 'ios') {
     expect(audioSession.isInterrupted.getValue()).toBe(false);
   });
 
-  test('WebRTC has no reason to deactivate the session after a call has paused sleepSounds', async () => {
+  test('WebRTC keeps a counted activation after a call has paused sleepSounds', async () => {
     const { webRtc, audioSession, emitEvent } = await createFixture('sleepSounds');
     await emitEvent('onAudioInterruptionBegin');
 
@@ -143,7 +148,7 @@ if (Platform.OS === 'ios') {
     expect(webRtc.isEngineRunning).toBe(true);
   });
 
-  test('does not restart an engine that WebRTC has no use for', async () => {
+  test('does not restart an engine that neither plays nor records', async () => {
     const { clock, webRtc } = await createFixture('viewer');
     webRtc.isEngineRunning = false;
 

@@ -16,7 +16,7 @@ test('a landscape picture spans the width above a regular panel', () => {
   });
 });
 
-test('a portrait picture takes the height that a compact panel gives up', () => {
+test('a portrait picture is pillarboxed above a compact panel', () => {
   expect(getPortraitLayout({ ...PHONE, aspectRatio: 3 / 4 })).toEqual({
     videoHeight: 407,
     isPanelCompact: true,

@@ -42,7 +42,7 @@ describe('crying', () => {
     expect(getMoments()).toMatchObject([{ type: 'cry', at: new Date(STARTED_AT_MS + 10_000).toISOString() }]);
   });
 
-  test('raises no cry Moment for 2.8 s, although the windows that hear it span longer', async () => {
+  test('raises no cry Moment for 2.8 s, although the windows that overlap it span longer', async () => {
     expect(await detectMomentTypes(20, createCryOptions(20, [[10, 12.8]]))).not.toContain('cry');
   });
 

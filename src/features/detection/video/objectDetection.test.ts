@@ -36,7 +36,7 @@ describe('person', () => {
     ]);
   });
 
-  test('ignores a sighting in a single frame', async () => {
+  test('ignores a detection in a single frame', async () => {
     const classifiers = createIntervalClassifier('person', [[0, 1]]);
 
     expect(await detectMomentTypes(30, { detectors: PERSON_DETECTORS, classifiers })).toEqual([]);
