@@ -5,7 +5,7 @@ const MIN_CODE_SIZE = 100;
 const RASTER_SIZE = 480;
 const QUIET_ZONE_SIZE = 24;
 
-export interface VisibleQrCode {
+interface VisibleQrCode {
   text: string;
   imageUrl: string;
 }

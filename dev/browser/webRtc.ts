@@ -12,7 +12,7 @@ interface BrowserWebRtcOptions {
   isLinkUp(): boolean;
 }
 
-export interface BrowserWebRtc extends WebRtcService, BrowserFrameCryptors {
+interface BrowserWebRtc extends WebRtcService, BrowserFrameCryptors {
   /** Every connection created so far, oldest first, including closed ones. */
   connections: RTCPeerConnection[];
 }

@@ -1,7 +1,7 @@
 import type { AudioMode, AudioOutput, AudioSessionService } from '../../src/services/audioSession';
 import { createObservableValue, type MutableObservableValue } from '../../src/services/observable';
 
-export interface FakeAudioSession extends AudioSessionService {
+interface FakeAudioSession extends AudioSessionService {
   isInterrupted: MutableObservableValue<boolean>;
   getMode(): AudioMode;
   setOutput(changes: Partial<AudioOutput>): void;

@@ -1,7 +1,7 @@
 import type { AppVisibility, BackgroundActivity, BackgroundService } from '../../src/services/background';
 import { createObservableValue, type MutableObservableValue } from '../../src/services/observable';
 
-export interface FakeBackground extends BackgroundService {
+interface FakeBackground extends BackgroundService {
   visibility: MutableObservableValue<AppVisibility>;
   getActivity(): BackgroundActivity;
   /** While true, `setActivity` rejects every activity except `none`. */

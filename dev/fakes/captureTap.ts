@@ -16,7 +16,7 @@ import {
 const MAX_BUFFERED_SAMPLE_COUNT = 2 * TAP_SAMPLE_RATE_HZ;
 const FRAME_TIMEOUT_MS = 1_000;
 
-export interface FakeCaptureTap extends CaptureTapService {
+interface FakeCaptureTap extends CaptureTapService {
   /** While it is not null, the tap delivers neither samples nor frames. */
   interruption: MutableObservableValue<CaptureInterruption | null>;
   /** Null restores the default, quiet room noise. */

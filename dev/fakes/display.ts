@@ -1,13 +1,13 @@
 import type { DisplayService } from '../../src/services/display';
 
-export interface DisplayState {
+interface DisplayState {
   isKeptAwake: boolean;
   brightness: number | null;
   isRotationAllowed: boolean;
   isSplashScreenVisible: boolean;
 }
 
-export interface FakeDisplay extends DisplayService {
+interface FakeDisplay extends DisplayService {
   getState(): DisplayState;
   set24HourClock(isEnabled: boolean): void;
 }

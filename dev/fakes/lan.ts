@@ -3,7 +3,7 @@ import type { Unsubscribe } from '../../src/services/observable';
 import type { TcpServer, TcpService, TcpSocket } from '../../src/services/tcp';
 import { createLanSocket, type LanSocket, type Segment } from './lanSocket';
 
-export interface LanHost {
+interface LanHost {
   tcp: TcpService;
   /** A down link closes no socket. Data written meanwhile arrives in order when it is up again. */
   setLinkUp(isUp: boolean): void;
@@ -19,7 +19,7 @@ export interface LanWrite {
   bytes: Uint8Array;
 }
 
-export interface Lan {
+interface Lan {
   addHost(address: string): LanHost;
   canReach(from: string, to: string): boolean;
   setDirectionBlocked(from: string, to: string, isBlocked: boolean): void;

@@ -1,7 +1,7 @@
 import type { LocalNetworkService, NetworkInterface } from '../../src/services/localNetwork';
 import { createObservableValue, type MutableObservableValue } from '../../src/services/observable';
 
-export interface FakeLocalNetwork extends LocalNetworkService {
+interface FakeLocalNetwork extends LocalNetworkService {
   /** Empty at first. */
   interfaces: MutableObservableValue<NetworkInterface[]>;
   isWifiBound(): boolean;

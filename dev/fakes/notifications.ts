@@ -2,7 +2,7 @@ import type { LocalNotification, NotificationService } from '../../src/services/
 import type { Clock } from '../../src/services/clock';
 import type { Unsubscribe } from '../../src/services/observable';
 
-export interface FakeNotifications extends NotificationService {
+interface FakeNotifications extends NotificationService {
   /** The notifications that are in the shade now. */
   getShown(): LocalNotification[];
   /** Every delivery so far, oldest first, including replaced and cancelled notifications. */

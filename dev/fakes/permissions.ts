@@ -2,7 +2,7 @@ import type { PermissionKind, PermissionService, PermissionStatus } from '../../
 
 type PromptAnswer = 'granted' | 'denied';
 
-export interface FakePermissions extends PermissionService {
+interface FakePermissions extends PermissionService {
   readStatus(kind: PermissionKind): PermissionStatus;
   /** Changes the status as the system settings would. Every status is `granted` at first. */
   setStatus(kind: PermissionKind, status: PermissionStatus): void;

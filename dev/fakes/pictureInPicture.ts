@@ -1,7 +1,7 @@
 import { createObservableValue, type MutableObservableValue } from '../../src/services/observable';
 import type { PictureInPictureService, PictureInPictureState } from '../../src/services/pictureInPicture';
 
-export interface FakePictureInPicture extends PictureInPictureService {
+interface FakePictureInPicture extends PictureInPictureService {
   state: MutableObservableValue<PictureInPictureState>;
   isEnabled(): boolean;
 }

@@ -1,6 +1,6 @@
 import type { BatteryState, PowerService, ThermalState } from '../../src/services/power';
 
-export interface FakePower extends PowerService {
+interface FakePower extends PowerService {
   setBatteryState(changes: Partial<BatteryState>): void;
   setThermalState(state: ThermalState): void;
 }

@@ -5,12 +5,12 @@ export const FAKE_STORE_BEHAVIORS = ['success', 'cancel', 'error', 'pending', 's
 /** `error` rejects every request and `slow` answers none. The others select the result of `buy`. */
 export type FakeStoreBehavior = (typeof FAKE_STORE_BEHAVIORS)[number];
 
-export const FAKE_PRICE = '$9.99';
+const FAKE_PRICE = '$9.99';
 export const FAKE_PURCHASE_TOKEN = 'fake-purchase-token';
 
 type RequestName = Exclude<keyof PurchaseService, 'subscribe' | 'disconnect'>;
 
-export interface FakePurchases extends PurchaseService {
+interface FakePurchases extends PurchaseService {
   /** Every request so far, in order. */
   requests: RequestName[];
   setBehavior(behavior: FakeStoreBehavior): void;

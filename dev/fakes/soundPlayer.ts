@@ -6,7 +6,7 @@ import type {
   SoundSource,
 } from '../../src/services/soundPlayer';
 
-export interface FakeSoundPlayer extends SoundPlayerService {
+interface FakeSoundPlayer extends SoundPlayerService {
   /** Set it to act as the OS or the lock screen does. */
   status: MutableObservableValue<SoundPlayerStatus>;
   /** The source that is playing, or null while the player is silent. */

@@ -1,6 +1,6 @@
 import type { StorageService } from '../../src/services/storage';
 
-export interface MemoryStorage extends StorageService {
+interface MemoryStorage extends StorageService {
   /** The stored text by record name. */
   entries: Map<string, string>;
   /** While true, `writeText` throws and changes nothing. */

@@ -1,7 +1,7 @@
 import type { Services } from '../../src/services/services';
 import type { TcpSocket } from '../../src/services/tcp';
 
-export interface FaultInjection {
+interface FaultInjection {
   /** The given services, with the faults below available. */
   services: Services;
   /** Inverts one bit of the next sealed control frame that this device sends. */

@@ -25,7 +25,7 @@ interface Manifest {
 }
 
 /** The content of assets/licenses.json. Components share a text when only their copyright differs. */
-export interface LicenseList {
+interface LicenseList {
   components: { name: string; license: string; copyright: string; textIndex: number }[];
   texts: string[];
 }

@@ -3,7 +3,7 @@ import type { Unsubscribe } from '../services/observable';
 
 const STEP_INTERVAL_MS = 50;
 
-export interface LevelRamp {
+interface LevelRamp {
   getLevel(): number;
   /** Cancels a running ramp. */
   setLevel(level: number): void;

@@ -1,7 +1,7 @@
 import type { Clock } from '../services/clock';
 import type { Unsubscribe } from '../services/observable';
 
-export interface Watchdog {
+interface Watchdog {
   /** Moves the deadline to `timeoutMs` from now, and arms a stopped or expired watchdog. */
   restart(timeoutMs: number): void;
   stop(): void;

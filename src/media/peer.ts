@@ -24,7 +24,7 @@ export interface PeerOptions {
 }
 
 /** What the sending and the receiving end of a peer connection share. No callback runs after `close`. */
-export interface Peer {
+interface Peer {
   connection: PeerConnection;
   setRoute(route: Route): void;
   /** Runs `operation` after the earlier ones, because negotiation steps must not interleave. */

@@ -6,7 +6,7 @@ import { createFrameDecoder, encodeFrame } from './framing';
 /** Time that a socket has to flush its final frame before it is destroyed. */
 const LINGER_TIMEOUT_MS = 5_000;
 
-export interface FrameReceiver {
+interface FrameReceiver {
   /** A longer frame closes the socket before its body is buffered. */
   maxFrameLength: number;
   onFrame(frame: Uint8Array): void;

@@ -4,10 +4,10 @@ import { concatBytes, EMPTY_BYTES } from './bytes';
 const HEADER_LENGTH = 2;
 export const MAX_FRAME_LENGTH = 65_535;
 
-export type FrameReadResult =
+type FrameReadResult =
   { status: 'complete'; frame: Uint8Array } | { status: 'incomplete' } | { status: 'oversized' };
 
-export interface FrameDecoder {
+interface FrameDecoder {
   appendChunk(chunk: Uint8Array): void;
   /** Removes the next frame. Reports `oversized` as soon as a header exceeds `maxFrameLength`. */
   readFrame(maxFrameLength: number): FrameReadResult;

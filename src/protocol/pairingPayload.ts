@@ -45,7 +45,7 @@ const pairingPayloadSchema = v.object({
 
 export type PairingPayload = v.InferOutput<typeof pairingPayloadSchema>;
 
-export type PairingParseResult =
+type PairingParseResult =
   | { ok: true; payload: PairingPayload }
   | { ok: false; reason: 'invalid' | 'unsupportedVersion' | 'nonLocalHost' };
 

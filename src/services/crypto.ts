@@ -3,7 +3,7 @@ export interface KeyObject {
   readonly type: 'secret' | 'public' | 'private';
 }
 
-export interface Hash {
+interface Hash {
   update(data: Uint8Array): Hash;
   digest(): Uint8Array;
 }
@@ -23,7 +23,7 @@ export interface GcmDecipher {
   final(): Uint8Array;
 }
 
-export interface DerKey<Type extends 'pkcs8' | 'spki'> {
+interface DerKey<Type extends 'pkcs8' | 'spki'> {
   /** Any Uint8Array is accepted at run time. Node's type declarations name only Buffer. */
   key: Buffer;
   format: 'der';

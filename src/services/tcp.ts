@@ -26,7 +26,7 @@ export interface TcpServer {
   on(event: 'error', listener: (error: Error) => void): void;
 }
 
-export interface TcpConnectOptions {
+interface TcpConnectOptions {
   host: string;
   port: number;
   /** Milliseconds after which a native connect call releases its thread. Node ignores it. */

@@ -10,7 +10,7 @@ export interface VideoConstraints {
   frameRate: number;
 }
 
-export interface AudioConstraints {
+interface AudioConstraints {
   echoCancellation: boolean;
   noiseSuppression: boolean;
   autoGainControl: boolean;
@@ -34,7 +34,7 @@ export interface RtpEncoding {
   maxFramerate?: number;
 }
 
-export interface RtpSendParameters {
+interface RtpSendParameters {
   encodings: RtpEncoding[];
 }
 
@@ -71,7 +71,7 @@ export interface IceCandidate {
 }
 
 /** The fields of an `RTCStats` entry that the app reads. */
-export interface RtcStats {
+interface RtcStats {
   type: string;
   kind?: string;
   framesDecoded?: number;

@@ -5,7 +5,7 @@ import path from 'node:path';
 
 export type PlatformName = 'ios' | 'android';
 
-export const PROJECT_DIRECTORY = path.join(__dirname, '../..');
+const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 
 const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'assets', 'modules', 'plugins'];
 

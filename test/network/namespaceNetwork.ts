@@ -3,7 +3,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 
 export const HOST_ADDRESSES = { camera: '192.168.77.10', viewer: '192.168.77.20', third: '192.168.77.30' };
-export type HostName = keyof typeof HOST_ADDRESSES;
+type HostName = keyof typeof HOST_ADDRESSES;
 
 const HOST_NAMES = Object.keys(HOST_ADDRESSES) as HostName[];
 const FAULT_CHAIN = 'inet faults input';

@@ -7,7 +7,7 @@ import { createNamespaceNetwork, type NamespaceNetwork } from './namespaceNetwor
 /** Longer than the 60 s outage deadline. It only ends a hung test. */
 const WAIT_TIMEOUT_MS = 120_000;
 
-export interface RemoteProcess<Snapshot> {
+interface RemoteProcess<Snapshot> {
   /** Resolves with the latest snapshot once it satisfies `isExpected`. */
   waitForSnapshot(isExpected?: (snapshot: Snapshot) => boolean): Promise<Snapshot>;
   sendCommand(command: DeviceCommand): void;

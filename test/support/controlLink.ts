@@ -15,7 +15,7 @@ export const VIEWER_ADDRESS = '192.168.1.20';
 export const THIRD_ADDRESS = '192.168.1.30';
 export const ATTEMPT_TIMEOUT_MS = 1_000;
 
-export const CAMERA_HELLO = {
+const CAMERA_HELLO = {
   t: 'hello',
   seq: 1,
   body: { unlocked: false, importedTracks: [] },
@@ -24,7 +24,7 @@ export const PING = { t: 'ping', seq: 1, body: {} } satisfies ViewerMessage;
 export const PONG = { t: 'pong', seq: 1, body: {} } satisfies CameraMessage;
 
 /** A channel, and every message and handler call that it has produced. */
-export interface RecordedChannel<Outgoing, Incoming> {
+interface RecordedChannel<Outgoing, Incoming> {
   channel: ControlChannel<Outgoing>;
   events: (Incoming | 'close' | 'decryptFailure')[];
 }

@@ -1,7 +1,7 @@
 import type { Clock } from '../../src/services/clock';
 
 /** One device's view of the shared clock. */
-export interface DeviceClock extends Clock {
+interface DeviceClock extends Clock {
   /** Makes this device's wall time differ from the other devices'. */
   setWallOffsetMs(offsetMs: number): void;
   /** While suspended no timer fires. Overdue ones fire once on resumption, as when the OS resumes an app. */

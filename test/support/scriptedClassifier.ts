@@ -1,11 +1,11 @@
 import type { Classification, ClassifierService } from '../../src/services/classifiers';
 
-export type ClassifierKind = 'sound' | 'image';
+type ClassifierKind = 'sound' | 'image';
 
 /** `loadError` and `loadTimeout` affect the next load; the others affect every request. */
-export type ClassifierFault = 'loadError' | 'loadTimeout' | 'requestError' | 'requestTimeout';
+type ClassifierFault = 'loadError' | 'loadTimeout' | 'requestError' | 'requestTimeout';
 
-export interface ScriptedClassifier extends ClassifierService {
+interface ScriptedClassifier extends ClassifierService {
   addEvents(events: Classification[]): void;
   /** Reports `type` from monotonic time `startMs` for `durationMs`, by default without an end. */
   scheduleDetection(type: Classification['type'], startMs: number, durationMs?: number): void;

@@ -18,7 +18,7 @@ import {
   type SimulatedTransceiver,
 } from './simulatedPeerConnection';
 
-export interface SimulatedWebRtc extends WebRtcService {
+interface SimulatedWebRtc extends WebRtcService {
   /** Stops this device's frames of `kind` while the connection stays up. */
   setCaptureFrozen(kind: MediaKind, isFrozen: boolean): void;
   setCaptureFailing(isFailing: boolean): void;

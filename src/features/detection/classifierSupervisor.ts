@@ -14,7 +14,7 @@ interface ClassifierSupervisorOptions<Classifier> {
   onAvailabilityChange(isAvailable: boolean): void;
 }
 
-export interface ClassifierSupervisor<Classifier> {
+interface ClassifierSupervisor<Classifier> {
   /** Whether the classifier is loaded and has no request in progress. */
   isReady(): boolean;
   /** Runs `request` if the classifier is ready. `onResult` is not called for a failed or late request. */

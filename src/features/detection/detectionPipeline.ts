@@ -16,7 +16,7 @@ import { createMomentTracker } from './momentTracker';
 import { THRESHOLDS } from './sensitivity';
 import { startVideoAnalysis } from './video/videoAnalysis';
 
-export interface DetectionPipelineOptions {
+interface DetectionPipelineOptions {
   services: DetectionServices;
   sessionId: string;
   /** The Viewer's wall time at Start. */
@@ -33,7 +33,7 @@ export interface DetectionPipelineOptions {
   onAudioLevel(level: number): void;
 }
 
-export interface DetectionPipeline {
+interface DetectionPipeline {
   /** Pauses the sound detectors and the silence check until 1 s after release. */
   setTalkActive(isActive: boolean): void;
   /** The Camera's screen or facing mode changed, which is not motion. */

@@ -9,7 +9,7 @@ export interface UnfinishedPurchase {
   isPending: boolean;
 }
 
-export type Price = { status: 'loading' } | { status: 'loaded'; text: string } | { status: 'unavailable' };
+type Price = { status: 'loading' } | { status: 'loaded'; text: string } | { status: 'unavailable' };
 
 export type StoreOperation = 'buy' | 'restore';
 

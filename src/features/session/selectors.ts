@@ -6,7 +6,7 @@ import { BUNDLED_TRACKS } from '../sounds/catalog';
 import { selectCameraLibrary } from './cameraStatusSlice';
 import { selectIsStarted } from './sessionSlice';
 
-export type SessionRoute = 'CameraSetup' | 'CameraActive' | 'ViewerScan' | 'Ready' | 'ViewerLive' | 'Summary';
+type SessionRoute = 'CameraSetup' | 'CameraActive' | 'ViewerScan' | 'Ready' | 'ViewerLive' | 'Summary';
 
 export function selectSessionRoute({ session, summary }: RootState): SessionRoute | null {
   const isCamera = session.role === 'camera';
@@ -91,7 +91,7 @@ export function selectTalkStatus({ session, viewer, camera, device }: RootState)
   return camera.status.isTalkAudible && viewer.audio === 'fresh' ? 'talking' : 'connecting';
 }
 
-export interface SootheTrack {
+interface SootheTrack {
   id: string;
   title: string;
   source: 'bundled' | 'imported';

@@ -27,7 +27,7 @@ export interface Session {
 }
 
 /** The next state for each event. An event that a state does not list is ignored. */
-export const SESSION_TRANSITIONS: Record<SessionState, Partial<Record<SessionEvent, SessionState>>> = {
+const SESSION_TRANSITIONS: Record<SessionState, Partial<Record<SessionEvent, SessionState>>> = {
   idle: { sessionOpened: 'waiting' },
   waiting: { sessionPaired: 'paired', sessionEnded: 'ended', sessionClosed: 'idle' },
   paired: { sessionStarted: 'live', pairingLost: 'waiting', sessionEnded: 'ended', sessionClosed: 'idle' },
@@ -36,7 +36,7 @@ export const SESSION_TRANSITIONS: Record<SessionState, Partial<Record<SessionEve
   ended: { sessionClosed: 'idle' },
 };
 
-export type SessionEvent =
+type SessionEvent =
   | 'sessionOpened'
   | 'sessionPaired'
   | 'pairingLost'

@@ -1,4 +1,4 @@
-export interface BundledTrack {
+interface BundledTrack {
   /** Also the base name of the track's file in `assets/sounds`. */
   id: string;
   title: string;

@@ -13,7 +13,7 @@ import {
 import { createUniqueTitle, normalizeTitle } from './trackTitle';
 
 export type ImportResult = 'imported' | 'cancelled' | 'locked' | 'limitReached' | FileRefusal;
-export type RenameResult = 'renamed' | 'emptyTitle' | 'storageFull';
+type RenameResult = 'renamed' | 'emptyTitle' | 'storageFull';
 
 /** Changes the list only if the record was written. */
 function saveImportedTracks(tracks: ImportedTrack[]): AppThunk<boolean> {

@@ -7,9 +7,9 @@ export const TIMER_OPTIONS_MINUTES = [15, 30, 60, 120] as const;
 export type TimerMinutes = (typeof TIMER_OPTIONS_MINUTES)[number];
 
 /** What the player should be doing. `interrupted` resumes by itself; `paused` waits for the user. */
-export type PlaybackIntent = 'stopped' | 'playing' | 'fadingOut' | 'paused' | 'interrupted';
+type PlaybackIntent = 'stopped' | 'playing' | 'fadingOut' | 'paused' | 'interrupted';
 
-export interface SoundPreferences {
+interface SoundPreferences {
   trackId: string | null;
   /** The slider position, 0 to 1. */
   volume: number;

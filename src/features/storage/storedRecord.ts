@@ -10,7 +10,7 @@ interface RecordDefinition<Value> {
 }
 
 /** No method throws. */
-export interface StoredRecord<Value> {
+interface StoredRecord<Value> {
   /** Null when the record is missing, unreadable, invalid or of another version. Never writes. */
   load(storage: StorageService): Value | null;
   /** False when `value` is invalid or the write fails. The previous record then remains. */

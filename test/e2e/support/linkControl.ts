@@ -3,7 +3,7 @@ import type { PreviewDriver } from './previewDriver';
 /** DevTools ignores `packetLoss` unless the connection is also throttled. These limits are negligible. */
 const THROTTLING = { offline: false, latency: 1, downloadThroughput: 1e8, uploadThroughput: 1e8 };
 
-export interface LinkControl {
+interface LinkControl {
   /** While the link is down, every TCP segment and UDP packet between the phones is dropped silently. */
   setLinkUp(isUp: boolean): Promise<void>;
 }

@@ -14,7 +14,7 @@ interface PreviewServerOptions {
   isProduction?: boolean;
 }
 
-export interface PreviewServer {
+interface PreviewServer {
   url: string;
   stop(): Promise<void>;
 }

@@ -4,7 +4,7 @@ import { installExpoModule } from './expoModule';
 type StatusListener = (status: object) => void;
 
 /** Like the native players, it loads and starts asynchronously and sends no event for a command itself. */
-export class NativeAudioPlayer {
+class NativeAudioPlayer {
   loop = false;
   volume = 1;
   isLoaded = false;

@@ -12,7 +12,7 @@ const SWELL_STEP_COUNT = 4;
 const SWELL_STEP_BLOCK_COUNT = 3;
 const SWELL_STEP_DB = 0.5;
 
-export interface AmbientLevel {
+interface AmbientLevel {
   /** Adds a block and returns its excess over the ambient level, in decibels. */
   measureExcess(levelDb: number): number;
   /** Adds a block that is ambient by definition. */

@@ -8,7 +8,7 @@ const SILENCE_TIMEOUT_MS = 6_000;
 /** The Viewer's speech is still playing and reverberating for this time after release. */
 const TALK_RELEASE_MS = 1_000;
 
-export interface AudioAnalysis {
+interface AudioAnalysis {
   setTalkActive(isActive: boolean): void;
   notifyPlaybackChanged(): void;
   dispose(): void;

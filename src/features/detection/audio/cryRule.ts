@@ -10,9 +10,9 @@ const EVIDENCE_LIFETIME_MS = 7_000;
 const CANDIDATE_CONFIDENCE = 0.007;
 
 /** `candidate` has cry-like windows that do not yet satisfy the rule. */
-export type CryState = 'idle' | 'candidate' | 'crying';
+type CryState = 'idle' | 'candidate' | 'crying';
 
-export interface CryRule {
+interface CryRule {
   /** Returns the span of the crying that this window confirms or extends, or null. */
   addWindow(confidence: number, soundSpan: TimeSpan): TimeSpan | null;
   getState(nowMs: number): CryState;

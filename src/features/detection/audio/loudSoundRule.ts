@@ -13,7 +13,7 @@ const LOOKBACK_MS = 7_000;
 const MIN_SPAN_MS = 2_500;
 const MIN_LOUD_DURATION_MS = 1_000;
 
-export interface LoudSoundRule {
+interface LoudSoundRule {
   /** Returns the span of the sustained sound that this block confirms or extends, or null. */
   addBlock(block: BlockLevels): TimeSpan | null;
   /** Takes the next seconds as the new ambient sound. */

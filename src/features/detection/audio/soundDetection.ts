@@ -21,7 +21,7 @@ const LOUD_SOUND_DELAY_MS = 1_000;
 /** Loud blocks up to this long after crying belong to it. */
 const CRY_HOLD_MS = 10_000;
 
-export interface SoundDetection {
+interface SoundDetection {
   /** `samples` end at `nowMs`. */
   processSamples(samples: Float32Array, nowMs: number): void;
   notifyPlaybackChanged(): void;

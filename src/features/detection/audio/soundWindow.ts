@@ -17,7 +17,7 @@ const STEADY_RANGE_DB = 4;
 const PAUSE_DEPTH_DB = 25;
 
 /** The newest samples, as many as the sound classifier takes. */
-export interface SoundWindow {
+interface SoundWindow {
   append(samples: Float32Array, blocks: BlockLevels[]): void;
   isSteady(): boolean;
   /** The window without its leading and trailing pauses. */

@@ -12,7 +12,7 @@ interface FrameReaderOptions {
   onAvailabilityChange(isAvailable: boolean): void;
 }
 
-export interface FrameReader {
+interface FrameReader {
   /** Starts a read, unless one is in progress. */
   requestFrame(): void;
   dispose(): void;

@@ -4,7 +4,7 @@ import { measureChangedFraction } from './frameDifference';
 /** Frames are compared with a reference up to this old, so that slow movement accumulates. */
 const REFERENCE_LIFETIME_MS = 2_000;
 
-export interface MotionDetector {
+interface MotionDetector {
   /** The fraction of pixels that changed since the reference frame. 0 when there is no reference. */
   measureChange(frame: CapturedFrame, atMs: number): number;
   clearReference(): void;

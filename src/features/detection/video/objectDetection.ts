@@ -13,7 +13,7 @@ const IDLE_INTERVAL_MS = 3_900;
 /** A longer gap between two classified frames (darkness, no capture, a reload) is no evidence of absence. */
 const MAX_OBSERVATION_GAP_MS = 6_000;
 
-export interface ObjectDetection {
+interface ObjectDetection {
   /** Called for each lit frame. Classifies the picture if a result is due. */
   processFrame(hasChanged: boolean, atMs: number): void;
   /** Called for each dark frame, in which nothing is classified. */

@@ -6,12 +6,12 @@ const ABSENCE_TIMEOUT_MS = 10_000;
 const HOLD_THRESHOLD_RATIO = 0.75;
 
 /** `seen` is a detection of a subject that was already present. */
-export interface PresenceEvent {
+interface PresenceEvent {
   kind: 'appeared' | 'seen' | 'left';
   span: TimeSpan;
 }
 
-export interface PresenceTracker {
+interface PresenceTracker {
   addObservation(confidence: number, atMs: number): PresenceEvent | null;
   /** Whether an appearance or an absence awaits confirmation. */
   isTransitionPending(): boolean;

@@ -13,7 +13,7 @@ const SCENE_SETTLE_MS = 3_000;
 /** Fraction of changed pixels from which the image classifier could give a different result. */
 const RECLASSIFY_FRACTION = 0.01;
 
-export interface VideoAnalysis {
+interface VideoAnalysis {
   notifySceneChanged(): void;
   dispose(): void;
 }

@@ -23,7 +23,7 @@ interface CameraTalkOptions {
   onDecryptFailure(): void;
 }
 
-export interface CameraTalk {
+interface CameraTalk {
   setRoute(route: Route): void;
   handleSignal(signal: Signal): void;
   setPressed(isPressed: boolean): void;

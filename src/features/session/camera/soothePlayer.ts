@@ -8,7 +8,7 @@ import { observeState } from '../../store';
 import { cameraPlaybackChanged } from '../cameraStatusSlice';
 import type { SessionContext } from '../sessionContext';
 
-export interface SoothePlayer {
+interface SoothePlayer {
   applyRequest(request: SootheRequest, isViewerUnlocked: boolean): void;
 }
 

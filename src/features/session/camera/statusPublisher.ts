@@ -5,7 +5,7 @@ import { selectCameraStatus } from '../cameraStatusSlice';
 import type { CameraLink } from '../link';
 import type { SessionContext } from '../sessionContext';
 
-export interface StatusPublisher {
+interface StatusPublisher {
   /** For a new connection, since changes during an outage were dropped. */
   sendFullStatus(): void;
 }

@@ -13,7 +13,7 @@ interface InterruptionOptions {
   onResume(): void;
 }
 
-export interface InterruptionObserver {
+interface InterruptionObserver {
   notifyLinkConfirmed(): void;
 }
 

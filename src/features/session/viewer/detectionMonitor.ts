@@ -8,7 +8,7 @@ import { detectionStallChanged, selectViewer } from '../viewerSlice';
 /** Longer than `LINK_TIMEOUT_MS`, so that an outage is reported as an outage. */
 const STALL_TIMEOUT_MS = 10_000;
 
-export interface DetectionMonitor {
+interface DetectionMonitor {
   notifyLevelReceived(): void;
 }
 

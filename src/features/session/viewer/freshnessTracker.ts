@@ -5,7 +5,7 @@ import type { Freshness } from '../viewerSlice';
 /** Time without new media after which it is no longer fresh. */
 const STALE_TIMEOUT_MS = 2_000;
 
-export interface FreshnessTracker {
+interface FreshnessTracker {
   /** Enters `awaited`, and `failed` unless media arrives within the failure timeout. */
   awaitMedia(): void;
   /** Takes the total count of received frames or packets. Only an increase proves fresh media. */

@@ -23,7 +23,7 @@ interface ViewerConnectorOptions {
   onFailure(reason: ConnectFailure): void;
 }
 
-export interface ViewerConnector {
+interface ViewerConnector {
   /** Makes one attempt at a time until one succeeds. */
   start(): void;
   /** Starts no further attempt. One that is under way may still succeed. */

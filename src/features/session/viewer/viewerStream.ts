@@ -28,7 +28,7 @@ interface ViewerStreamOptions {
   onDecryptFailure(): void;
 }
 
-export interface ViewerStream {
+interface ViewerStream {
   handleConnection(route: Route): void;
   /** Gives missing media its full timeouts. Call before an outage or a pause ends in the store. */
   awaitMedia(): void;

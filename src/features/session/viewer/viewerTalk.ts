@@ -21,7 +21,7 @@ interface ViewerTalkOptions {
   onDecryptFailure(): void;
 }
 
-export interface ViewerTalk {
+interface ViewerTalk {
   handleConnection(route: Route): void;
   handleSignal(signal: Signal): void;
 }
