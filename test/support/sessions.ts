@@ -78,3 +78,15 @@ export async function createLiveSession(
   await session.clock.advanceTime(3_000);
   return session;
 }
+
+/** Drops every packet of the Viewer for `durationMs`. */
+export async function simulateOutage({ viewer, clock }: TestSession, durationMs: number) {
+  viewer.host.setLinkUp(false);
+  await clock.advanceTime(durationMs);
+  viewer.host.setLinkUp(true);
+}
+
+/** Makes the Camera's classifier report 6 s of crying after `delayMs`. */
+export function scheduleCry({ camera, clock }: TestSession, delayMs: number) {
+  camera.services.classifiers.scheduleDetection('cry', clock.getMonotonicMs() + delayMs, 6_000);
+}

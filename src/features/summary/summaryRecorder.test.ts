@@ -2,6 +2,7 @@ import {
   createLiveSession,
   createPairedSession,
   launchApp,
+  scheduleCry,
   type TestSession,
 } from '../../../test/support/sessions';
 import { closeSession, endSession } from '../session/commands';
@@ -10,7 +11,7 @@ import { selectHasSummarySaveFailed, selectSummary } from './summarySlice';
 
 async function createSessionWithCry() {
   const session = await createLiveSession();
-  session.camera.services.classifiers.scheduleDetection('cry', session.clock.getMonotonicMs(), 6_000);
+  scheduleCry(session, 0);
   await session.clock.advanceTime(37_000);
   return session;
 }
