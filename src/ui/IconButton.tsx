@@ -21,7 +21,6 @@ interface IconButtonProps {
   variant?: keyof typeof ICON_COLORS;
   size?: number;
   isIconFilled?: boolean;
-  isDisabled?: boolean;
   onPress(): void;
 }
 
@@ -31,13 +30,11 @@ export function IconButton({
   variant = 'surface',
   size = sizes.target,
   isIconFilled,
-  isDisabled,
   onPress,
 }: IconButtonProps) {
   return (
     <Touchable
       aria-label={label}
-      isDisabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.button, styles[variant], { width: size, height: size }]}
     >
