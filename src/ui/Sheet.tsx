@@ -10,7 +10,7 @@ import { IconButton } from './IconButton';
 import { layoutStyles, useScreenPadding } from './layout';
 import { useEntranceStyle } from './motion';
 import { Text } from './Text';
-import { colors, radii, sizes, spacing } from './tokens';
+import { colors, radii, sizes, spacing, type ColorName } from './tokens';
 import { useAnnouncement } from './useAnnouncement';
 import { useBackButton } from './useBackButton';
 
@@ -20,6 +20,7 @@ const DISMISS_VELOCITY = 800;
 interface SheetProps {
   title: string;
   subtitle?: string;
+  subtitleColor?: ColorName;
   hasCloseButton?: boolean;
   /** False when `children` is a list that scrolls itself. The sheet then takes all available height. */
   isScrollable?: boolean;
@@ -38,6 +39,7 @@ interface SheetProps {
 export function Sheet({
   title,
   subtitle,
+  subtitleColor = 'textSecondary',
   hasCloseButton,
   isScrollable = true,
   isInline,
@@ -84,7 +86,7 @@ export function Sheet({
                   {title}
                 </Text>
                 {subtitle !== undefined && (
-                  <Text color="textSecondary" maxScale={1.3} numberOfLines={2}>
+                  <Text color={subtitleColor} maxScale={1.3} numberOfLines={2}>
                     {subtitle}
                   </Text>
                 )}

@@ -32,32 +32,34 @@ export function TrackArtwork({ trackId, size }: TrackArtworkProps) {
   );
 }
 
-interface TrackTileProps extends TrackArtworkProps {
+export interface TrackButtonProps {
+  trackId: string;
   title: string;
   isSelected: boolean;
   isPlaying: boolean;
   isLocked?: boolean;
-  /** The number of lines after which the title is truncated. */
-  titleLineCount?: number;
   onPress(): void;
 }
 
-export function TrackTile({
-  trackId,
-  title,
-  size,
-  isSelected,
-  isPlaying,
-  isLocked,
-  titleLineCount = 2,
-  onPress,
-}: TrackTileProps) {
+/** Returns the accessibility label of a track's button. */
+export function getTrackLabel({ title, isLocked, isPlaying, isSelected }: TrackButtonProps): string {
+  return [title, isLocked && 'locked', isPlaying ? 'playing' : isSelected && 'selected']
+    .filter(Boolean)
+    .join(', ');
+}
+
+interface TrackTileProps extends TrackButtonProps {
+  size: number;
+  /** The number of lines after which the title is truncated. */
+  titleLineCount?: number;
+}
+
+export function TrackTile({ size, titleLineCount = 2, ...props }: TrackTileProps) {
+  const { trackId, title, isSelected, isPlaying, isLocked, onPress } = props;
   const idleColor = isLocked ? 'textSecondary' : 'text';
   return (
     <Touchable
-      aria-label={[title, isLocked && 'locked', isPlaying ? 'playing' : isSelected && 'selected']
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={getTrackLabel(props)}
       onPress={() => onPress()}
       style={[styles.tile, { width: size }]}
     >
@@ -110,6 +112,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.scrim,
   },
-  playingBadge: { backgroundColor: colors.accent },
+  playingBadge: { borderWidth: 1.5, borderColor: colors.background, backgroundColor: colors.accent },
   title: { marginHorizontal: -TITLE_OVERHANG },
 });

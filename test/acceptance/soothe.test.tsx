@@ -38,8 +38,19 @@ test('acceptance 9: the Camera plays rain and shows stars until the Viewer stops
   expect(queryStars(camera)).toBeNull();
 });
 
-test('Play is disabled until a sound or a light is selected', async () => {
+test('White Noise is the default track', async () => {
+  const { camera, viewer } = await renderSootheSheet();
+
+  await viewer.tapButton('Play on the Camera');
+  await viewer.advanceTime(2_000);
+
+  expect(camera.services.soundPlayer.getPlayingSource()).toEqual({ kind: 'bundled', trackId: 'white-noise' });
+});
+
+test('Play is disabled while neither a sound nor a light is selected', async () => {
   const { viewer } = await renderSootheSheet();
+
+  await viewer.tapButton('White Noise, selected');
 
   expect(viewer.screen.getByRole('button', { name: 'Play on the Camera' })).toBeDisabled();
 });
@@ -47,6 +58,7 @@ test('Play is disabled until a sound or a light is selected', async () => {
 test('the night light runs without a sound', async () => {
   const { camera, viewer } = await renderSootheSheet();
 
+  await viewer.tapButton('White Noise, selected');
   await viewer.tapButton('Night light', 'radio');
   await viewer.tapButton('Play on the Camera');
 

@@ -2,6 +2,7 @@ import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useAppDispatch, useAppSelector } from '../../features/hooks';
 import { selectCameraStatus } from '../../features/session/cameraStatusSlice';
@@ -15,12 +16,18 @@ import { Text } from '../../ui/Text';
 import { sizes, spacing } from '../../ui/tokens';
 import { TrackTile } from '../../ui/TrackTile';
 import { useIsLargeText } from '../../ui/typography';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { VolumeSlider } from '../../ui/VolumeSlider';
 import { getSootheSubtitle, getStopLabel, isSoothing } from './sootheLabels';
+import { TrackChip } from './TrackChip';
 
 type SootheSelection = Omit<SootheRequest, 'play'>;
 
-const TILE_SIZES = { regular: 92, largeText: 116 };
+/** The first track, Rain, masks crying from the detector far more than this one. */
+const DEFAULT_TRACK_ID = 'white-noise';
+const TILE_SIZE = 92;
+/** On a shorter screen, tiles would push the volume slider out of view. */
+const MIN_SCREEN_HEIGHT_FOR_TILES = 640;
 const VISUAL_OPTIONS = [
   { value: 'off', label: 'No light' },
   { value: 'stars', label: 'Stars' },
@@ -36,14 +43,17 @@ export function SootheSheet({ onClose }: { onClose(): void }) {
   const dispatch = useAppDispatch();
   const tracks = useAppSelector(selectSootheTracks);
   const playback = useAppSelector((state) => selectCameraStatus(state).playback);
-  const tileSize = TILE_SIZES[useIsLargeText() ? 'largeText' : 'regular'];
+  const isLargeText = useIsLargeText();
+  const hasTiles = useSafeAreaFrame().height >= MIN_SCREEN_HEIGHT_FOR_TILES && !isLargeText;
   const isActive = isSoothing(playback);
   const [selection, setSelection] = useState<SootheSelection>({
     // A track that was stopped must not restart when only the running light is changed.
-    trackId: isActive && !playback.isPlaying ? null : playback.trackId,
+    trackId: isActive && !playback.isPlaying ? null : (playback.trackId ?? DEFAULT_TRACK_ID),
     visual: playback.visual,
     volume: playback.volume,
   });
+  const subtitle = getSootheSubtitle(playback);
+  useAnnouncement(playback.hasFailed ? subtitle : null);
 
   function changeSelection(changes: Partial<SootheSelection>) {
     const nextSelection = { ...selection, ...changes };
@@ -51,10 +61,23 @@ export function SootheSheet({ onClose }: { onClose(): void }) {
     if (isActive) dispatch(requestSoothe({ ...nextSelection, play: hasContent(nextSelection) }));
   }
 
+  function renderTrack({ id, title }: { id: string; title: string }) {
+    const props = {
+      trackId: id,
+      title,
+      isSelected: id === selection.trackId,
+      isPlaying: playback.isPlaying && id === playback.trackId,
+      onPress: () => changeSelection({ trackId: id === selection.trackId ? null : id }),
+    };
+    if (!hasTiles) return <TrackChip key={id} {...props} />;
+    return <TrackTile key={id} {...props} size={TILE_SIZE} titleLineCount={1} />;
+  }
+
   return (
     <Sheet
       title="Soothe"
-      subtitle={getSootheSubtitle(playback)}
+      subtitle={subtitle}
+      subtitleColor={playback.hasFailed ? 'statusFault' : undefined}
       hasCloseButton
       isInline
       onClose={onClose}
@@ -72,20 +95,9 @@ export function SootheSheet({ onClose }: { onClose(): void }) {
         horizontal
         showsHorizontalScrollIndicator={false}
         style={styles.tracks}
-        contentContainerStyle={styles.trackRow}
+        contentContainerStyle={[styles.trackRow, !hasTiles && styles.chipRow]}
       >
-        {tracks.map(({ id, title }) => (
-          <TrackTile
-            key={id}
-            trackId={id}
-            title={title}
-            size={tileSize}
-            titleLineCount={1}
-            isSelected={id === selection.trackId}
-            isPlaying={playback.isPlaying && id === playback.trackId}
-            onPress={() => changeSelection({ trackId: id === selection.trackId ? null : id })}
-          />
-        ))}
+        {tracks.map(renderTrack)}
       </ScrollView>
       <SegmentedControl
         label="Light on the Camera screen"
@@ -98,7 +110,7 @@ export function SootheSheet({ onClose }: { onClose(): void }) {
         value={selection.volume}
         onChange={(volume) => changeSelection({ volume })}
       />
-      <Text variant="caption" color="textSecondary" isCentered style={styles.caution}>
+      <Text variant="caption" color="textSecondary" isCentered maxScale={1.3} style={styles.caution}>
         Keep it low. Loud sound can hide crying from alerts.
       </Text>
     </Sheet>
@@ -109,4 +121,5 @@ const styles = StyleSheet.create({
   caution: { marginTop: -spacing.xs, pointerEvents: 'none' },
   tracks: { flexGrow: 0, marginHorizontal: -sizes.screenMargin },
   trackRow: { gap: 14, paddingHorizontal: sizes.screenMargin, paddingTop: 6, paddingBottom: spacing.xs },
+  chipRow: { gap: spacing.xs, paddingTop: 0 },
 });
