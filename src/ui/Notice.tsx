@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconComponent } from './Icon';
+import { useIsNarrowScreen } from './layout';
 import { Text } from './Text';
 import { colors, radii, spacing } from './tokens';
 import { useAnnouncement } from './useAnnouncement';
@@ -28,11 +29,12 @@ export function Notice({
   maxScale,
 }: NoticeProps) {
   const color = tone === 'fault' ? 'statusFault' : 'accent';
+  const hasIcon = !useIsNarrowScreen() || !trailing;
   useAnnouncement(message === undefined ? title : `${title} ${message}`);
 
   return (
     <View style={[styles.notice, styles[tone]]}>
-      <Icon icon={icon} color={color} size={24} />
+      {hasIcon && <Icon icon={icon} color={color} size={24} />}
       <View accessible role="alert" style={styles.text}>
         <Text variant="rowTitle" color={color} maxScale={maxScale}>
           {title}

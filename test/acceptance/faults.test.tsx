@@ -126,6 +126,14 @@ describe('a frozen picture', () => {
     expect(viewer.screen.getByText('Sound is still live.')).toBeOnTheScreen();
   });
 
+  test('does not call the sound live while it is muted', async () => {
+    const viewer = await renderFrozenPicture(2_500);
+
+    await viewer.tapButton('Mute');
+
+    expect(viewer.screen.getByText('Sound is muted.')).toBeOnTheScreen();
+  });
+
   test('is covered in picture-in-picture', async () => {
     const viewer = await renderFrozenPicture(2_500);
 

@@ -97,13 +97,13 @@ function listViewerWarnings({ output, routeChangeCount, battery, hasBackgroundAc
 const PAUSED_WARNING: Warning = {
   id: 'paused',
   title: 'Monitoring paused',
-  body: 'A call or another app has the sound, so you can’t hear the room.',
+  body: 'You can’t hear the room. A call or an app has the sound.',
 };
 
 const TIME_LIMIT_WARNING: Warning = {
   id: 'timeLimitNear',
   title: 'Session ends in 10 minutes',
-  body: 'Sessions end after 12 hours. Start a new one to keep monitoring.',
+  body: 'The limit is 12 hours. Start a new one to keep monitoring.',
 };
 
 /** The Viewer's current warnings, dismissed ones included. Always empty on the Camera. */

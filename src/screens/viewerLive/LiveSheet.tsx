@@ -31,8 +31,8 @@ function TalkPermissionSheet({ onClose }: { onClose(): void }) {
       footer={<Button label="Open Settings" onPress={openSettings} />}
     >
       <Text color="textSecondary">
-        This phone needs it to talk to your baby. Changing it can restart the app and end this session, so
-        check that you’re still monitoring afterwards.
+        Allow it to talk to your baby. That can restart the app, so check afterwards that you’re still
+        monitoring.
       </Text>
     </Sheet>
   );

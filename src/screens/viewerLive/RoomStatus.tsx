@@ -40,10 +40,11 @@ function selectDetailOverride(state: RootState): string | null {
 
 export function RoomHeadline(props: TextStyleProps) {
   const override = useAppSelector(selectHeadlineOverride);
+  const initialText = useAppSelector((state) => (selectViewer(state).isMuted ? 'Sound is off' : 'Listening'));
   const quietSec = useElapsedSeconds(useAppSelector(selectQuietSinceMs), 60);
   return (
     <Text role="heading" {...props}>
-      {override ?? (quietSec > 0 ? `Quiet for ${formatDuration(quietSec)}` : 'Listening')}
+      {override ?? (quietSec > 0 ? `Quiet for ${formatDuration(quietSec)}` : initialText)}
     </Text>
   );
 }

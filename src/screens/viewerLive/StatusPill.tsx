@@ -64,9 +64,9 @@ export function StatusPill() {
   const isNarrow = useIsNarrowScreen();
   const isWide = useSafeAreaFrame().width >= WIDE_SCREEN_WIDTH;
   const maxScale = isWide ? 1.3 : 1;
-  // The battery level is outdated during an outage. Otherwise a long status takes the clock's space.
+  // During an outage the battery level is outdated, and the clock would read as a second countdown.
   const hasBattery = status !== 'reconnecting';
-  const hasClock = isWide || status === 'live' || (!hasBattery && !isNarrow);
+  const hasClock = hasBattery && (isWide || status === 'live');
   const isFault = LIVE_STATUS_APPEARANCES[status].color === 'statusFault';
 
   return (
@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
   pill: { flexShrink: 1, paddingHorizontal: 14, backgroundColor: colors.surface },
   narrow: { gap: spacing.xxs, paddingHorizontal: spacing.xs },
   fault: { backgroundColor: colors.faultSurface, borderColor: colors.faultBorder },
-  item: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  item: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   shrinking: { flexShrink: 1 },
   separator: { width: 1, height: 18, backgroundColor: colors.surfaceSelected },
 });

@@ -5,9 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../features/hooks';
 import { selectLiveStatus, type LiveStatus } from '../../features/session/selectors';
 import { selectSession, type Session } from '../../features/session/sessionSlice';
+import { selectViewer } from '../../features/session/viewerSlice';
 import { formatClock } from '../../ui/format';
 import { Glow } from '../../ui/Glow';
 import { Icon } from '../../ui/Icon';
+import { useIsNarrowScreen } from '../../ui/layout';
 import { ProgressRing } from '../../ui/ProgressRing';
 import { Text } from '../../ui/Text';
 import { colors, spacing } from '../../ui/tokens';
@@ -28,17 +30,20 @@ const COVER_TITLES: Partial<Record<LiveStatus, string>> = {
 /** An opaque cover with the reason why there is no picture. It also fits picture-in-picture. */
 export function VideoCover({ hasDetail }: { hasDetail?: boolean }) {
   const status = useAppSelector(selectLiveStatus);
+  const isMuted = useAppSelector((state) => selectViewer(state).isMuted);
+  // On the smallest phones the cover is shorter than the glow, and would cut it off.
+  const hasGlow = !useIsNarrowScreen();
   const { label, icon, color } = LIVE_STATUS_APPEARANCES[status];
   return (
     <View style={[styles.cover, color === 'statusFault' && styles.faultCover]}>
-      <Glow size={300} color={color} opacity={0.14} />
+      {hasGlow && <Glow size={300} color={color} opacity={0.14} />}
       <Icon icon={icon} color={color} size={32} />
       <Text variant="section" isCentered maxScale={1.2}>
         {COVER_TITLES[status] ?? label}
       </Text>
       {hasDetail && status === 'noVideo' && (
         <Text color="textSecondary" maxScale={1.2}>
-          Sound is still live.
+          {isMuted ? 'Sound is muted.' : 'Sound is still live.'}
         </Text>
       )}
     </View>
@@ -62,7 +67,7 @@ function ReconnectCountdown({ outage }: { outage: NonNullable<Session['outage']>
       }
       style={[styles.cover, styles.faultCover, styles.countdown]}
     >
-      <Glow size={size * 2} color="statusFault" opacity={0.2} />
+      {isLarge && <Glow size={size * 2} color="statusFault" opacity={0.2} />}
       <ProgressRing
         progress={(remainingSec * 1000) / (outage.deadlineMs - outage.lastMessageAtMs)}
         size={size}

@@ -1,6 +1,6 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import PictureInPicture2 from 'lucide-react-native/icons/picture-in-picture-2';
-import SunMoon from 'lucide-react-native/icons/sun-moon';
+import SunDim from 'lucide-react-native/icons/sun-dim';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 
@@ -31,7 +31,7 @@ export function MuteButton() {
 export function DimButton() {
   const dispatch = useAppDispatch();
   return (
-    <IconButton label="Dim" icon={SunMoon} variant="overlay" onPress={() => dispatch(dimChanged(true))} />
+    <IconButton label="Dim" icon={SunDim} variant="overlay" onPress={() => dispatch(dimChanged(true))} />
   );
 }
 
