@@ -5,6 +5,7 @@ import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { colors, radii, sizes, spacing } from './tokens';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './typography';
 
 const LABEL_COLORS = { primary: 'onAccent', secondary: 'text', alarm: 'onFault', text: 'text' } as const;
 
@@ -33,6 +34,8 @@ export function Button({
   const variant = isDisabled && enabledVariant === 'primary' ? 'secondary' : enabledVariant;
   const color = LABEL_COLORS[variant];
   const isFilled = variant === 'primary' || variant === 'alarm';
+  // A large label needs the icon's width to stay on one line.
+  const hasIcon = !useIsLargeText() && !isBusy;
 
   return (
     <Touchable
@@ -45,7 +48,7 @@ export function Button({
     >
       {isFilled && <Gradient name={variant} />}
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {!isBusy && icon && <Icon icon={icon} color={color} isFilled={isIconFilled} size={20} />}
+      {hasIcon && icon && <Icon icon={icon} color={color} isFilled={isIconFilled} size={20} />}
       <Text variant="button" color={color} isCentered style={styles.label}>
         {label}
       </Text>

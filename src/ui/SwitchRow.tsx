@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { ListRow, type ListRowProps } from './ListRow';
-import { colors, durationsMs, radii } from './tokens';
+import { colors, durationsMs, radii, spacing } from './tokens';
 import { Touchable } from './Touchable';
 
 const THUMB_TRANSITION = { transitionProperty: 'transform', transitionDuration: durationsMs.press } as const;
@@ -28,7 +28,10 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
       feedback="fade"
       onPress={() => onChange(!isOn)}
     >
-      <View importantForAccessibility="no-hide-descendants">
+      <View
+        importantForAccessibility="no-hide-descendants"
+        style={rowProps.subtitle !== undefined && styles.twoLineRow}
+      >
         <ListRow {...rowProps} trailing={toggle} />
       </View>
     </Touchable>
@@ -36,6 +39,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
 }
 
 const styles = StyleSheet.create({
+  twoLineRow: { paddingVertical: spacing.xxs },
   track: {
     width: 52,
     height: 32,

@@ -1,4 +1,4 @@
-import { formatClock, formatDuration, formatPercent, formatTimeOfDay } from './format';
+import { formatClock, formatDate, formatDuration, formatPercent, formatTimeOfDay } from './format';
 
 test.each([
   [-3, '0:00'],
@@ -35,4 +35,8 @@ test.each([
 
 test('formatPercent rounds to a whole percent', () => {
   expect(formatPercent(0.819)).toBe('82%');
+});
+
+test('formatDate formats the local weekday, month and day', () => {
+  expect(formatDate(new Date(2027, 0, 10, 23, 59).toISOString())).toBe('Sunday, Jan 10');
 });

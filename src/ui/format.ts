@@ -47,6 +47,11 @@ export function formatTimeOfDay(time: string | number, uses24HourClock: boolean)
   return `${hours % 12 || 12}:${minutes} ${hours < 12 ? 'AM' : 'PM'}`;
 }
 
+/** Formats the local date of an ISO timestamp: "Sunday, Jan 10". */
+export function formatDate(time: string): string {
+  return new Date(time).toLocaleDateString('en-US', { weekday: 'long', month: 'short', day: 'numeric' });
+}
+
 /** Formats a `fraction` from 0 to 1: "82%". */
 export function formatPercent(fraction: number): string {
   return `${Math.round(fraction * 100)}%`;

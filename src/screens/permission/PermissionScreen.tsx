@@ -53,12 +53,14 @@ export function PermissionScreen({ sessionRole }: { sessionRole: SessionRole }) 
   const statuses = useAppSelector(selectPermissions);
   const required = PERMISSIONS.filter(({ kind }) => REQUIRED_PERMISSIONS[sessionRole].includes(kind));
   const missing = required.find(({ kind }) => statuses[kind] !== 'granted') ?? PERMISSIONS[0];
+  // The row that the title names comes first, because a short screen hides the last rows.
+  const rows = [missing, ...required.filter((permission) => permission !== missing)];
   const closeScreen = () => dispatch(closeSession());
 
   return (
     <Screen
       header={<Header onBack={closeScreen} />}
-      hero={<HeroIllustration name="permission" reservedHeight={430} />}
+      hero={<HeroIllustration name="permission" reservedHeight={500} />}
       contentStyle={styles.content}
       footer={
         <>
@@ -68,13 +70,13 @@ export function PermissionScreen({ sessionRole }: { sessionRole: SessionRole }) 
       }
     >
       <Text role="heading" variant="title">
-        {missing.name} access is off
+        {missing.name} access {'is\u00A0off'}
       </Text>
       <Text variant="lead" color="textSecondary">
         This phone needs it to {missing.purposes[sessionRole]}. Nothing is recorded.
       </Text>
       <DividedList>
-        {required.map(({ kind, name, icon, deniedIcon }) => {
+        {rows.map(({ kind, name, icon, deniedIcon }) => {
           const faultColor = statuses[kind] === 'denied' ? 'statusFault' : undefined;
           return (
             <ListRow

@@ -20,7 +20,7 @@ export function PairedPreview() {
 
   return (
     <View style={[styles.preview, !isLargeText && styles.sideBySide]}>
-      <View style={styles.thumbnail}>
+      <View style={[styles.thumbnail, isLargeText && styles.wideThumbnail]}>
         {isVideoFresh ? (
           <VideoView stream={stream} fit="contain" style={StyleSheet.absoluteFill} />
         ) : (
@@ -55,5 +55,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
     backgroundColor: colors.cameraBackground,
   },
+  wideThumbnail: { width: '100%', aspectRatio: 2 },
   text: { flexShrink: 1, gap: 2 },
 });

@@ -63,7 +63,7 @@ function MonitoringSettings() {
         onChange={(petsDefault) => changeSettings({ petsDefault })}
       />
       <View>
-        <ListRow title="Detection sensitivity" subtitle="Higher notices smaller movements." />
+        <ListRow title="Detection sensitivity" subtitle="Higher notices fainter sound and motion." />
         <SegmentedControl
           label="Detection sensitivity"
           options={SENSITIVITY_OPTIONS}
@@ -102,7 +102,14 @@ function SaveFailureNotice() {
       tone="fault"
       title="Not saved."
       message={useIsLargeText() ? undefined : 'Your change lasts until the app closes. Free up some space.'}
-      trailing={<IconButton label="Save again" icon={RotateCcw} onPress={() => dispatch(saveSettings())} />}
+      trailing={
+        <IconButton
+          label="Save again"
+          icon={RotateCcw}
+          variant="plain"
+          onPress={() => dispatch(saveSettings())}
+        />
+      }
     />
   );
 }

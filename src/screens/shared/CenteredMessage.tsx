@@ -1,9 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Glow } from '../../ui/Glow';
 import { Icon, type IconComponent } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/tokens';
+import { colors, radii, spacing } from '../../ui/tokens';
+import { useIsLargeText } from '../../ui/typography';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+
+const DISC_SIZE = 64;
 
 interface CenteredMessageProps {
   icon: IconComponent;
@@ -13,10 +17,14 @@ interface CenteredMessageProps {
 
 /** A problem that replaces the main content of a setup screen. */
 export function CenteredMessage({ icon, title, message }: CenteredMessageProps) {
+  const isLargeText = useIsLargeText();
   useAnnouncement(`${title}. ${message}`);
   return (
-    <View accessible role="alert" style={styles.message}>
-      <Icon icon={icon} color="statusFault" size={32} />
+    <View accessible role="alert" style={[styles.message, !isLargeText && styles.narrow]}>
+      <View style={styles.disc}>
+        <Glow size={3 * DISC_SIZE} color="statusFault" opacity={0.16} />
+        <Icon icon={icon} color="statusFault" size={28} />
+      </View>
       <Text variant="heading" isCentered>
         {title}
       </Text>
@@ -30,10 +38,21 @@ export function CenteredMessage({ icon, title, message }: CenteredMessageProps) 
 const styles = StyleSheet.create({
   message: {
     flexGrow: 1,
-    maxWidth: 264,
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
+  },
+  narrow: { maxWidth: 264 },
+  disc: {
+    width: DISC_SIZE,
+    height: DISC_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: spacing.xxs,
+    borderRadius: radii.round,
+    borderWidth: 1,
+    borderColor: colors.faultBorder,
+    backgroundColor: colors.faultSurface,
   },
 });

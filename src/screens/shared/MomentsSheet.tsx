@@ -1,13 +1,11 @@
-import MoonStar from 'lucide-react-native/icons/moon-star';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import type { Moment } from '../../protocol/moment';
-import { Icon } from '../../ui/Icon';
 import { Divider } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
-import { Text } from '../../ui/Text';
-import { sizes, spacing } from '../../ui/tokens';
+import { sizes } from '../../ui/tokens';
 import { MomentRow } from './MomentRow';
+import { NoMoments } from './NoMoments';
 
 interface MomentsSheetProps {
   /** Newest first. */
@@ -32,7 +30,9 @@ export function MomentsSheet({ moments, isInline, onClose }: MomentsSheetProps) 
         keyExtractor={(moment) => moment.id}
         renderItem={({ item }) => <MomentRow moment={item} />}
         ItemSeparatorComponent={Divider}
-        ListEmptyComponent={EmptyMoments}
+        ListEmptyComponent={
+          <NoMoments title="No Moments yet" message="Each alert is listed here with its time." />
+        }
         windowSize={7}
         contentContainerStyle={styles.list}
       />
@@ -40,19 +40,6 @@ export function MomentsSheet({ moments, isInline, onClose }: MomentsSheetProps) 
   );
 }
 
-function EmptyMoments() {
-  return (
-    <View style={styles.empty}>
-      <Icon icon={MoonStar} color="accent" size={32} />
-      <Text variant="section">No Moments yet</Text>
-      <Text color="textSecondary" isCentered>
-        Each alert is listed here with its time.
-      </Text>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   list: { flexGrow: 1, paddingHorizontal: sizes.screenMargin },
-  empty: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
 });

@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
@@ -46,6 +46,7 @@ export function FullScreenSky({ onClose }: { onClose(): void }) {
       onAccessibilityEscape={onClose}
       style={[styles.sky, fadeStyle]}
     >
+      {!hasControls && <StatusBar hidden />}
       <Illustration
         name={frame.width > frame.height ? 'night-sky' : 'starry-sky'}
         style={StyleSheet.absoluteFill}

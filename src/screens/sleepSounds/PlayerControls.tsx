@@ -59,9 +59,11 @@ function TimerControl() {
   const timerMinutes = useAppSelector(selectTimerMinutes);
   const isNarrow = useIsNarrowScreen();
   const isLargeText = useIsLargeText();
+  // Only one option has room for its unit.
+  const minutesWithUnit = isNarrow && isLargeText ? null : (timerMinutes ?? TIMER_OPTIONS_MINUTES[0]);
   const options = TIMER_OPTIONS_MINUTES.map((minutes) => ({
     value: minutes,
-    label: minutes === timerMinutes && !(isNarrow && isLargeText) ? `${minutes} min` : `${minutes}`,
+    label: minutes === minutesWithUnit ? `${minutes} min` : `${minutes}`,
     accessibilityLabel: `${minutes} minutes`,
   }));
 

@@ -1,5 +1,5 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
@@ -53,6 +53,9 @@ export function SleepSoundsScreen() {
   );
   const [overlay, setOverlay] = useState<Overlay | null>(null);
   const closeOverlay = () => setOverlay(null);
+
+  // The iOS back swipe would leave the screen from under an open sheet, and discard a typed name.
+  useEffect(() => navigation.setOptions({ gestureEnabled: overlay === null }), [navigation, overlay]);
 
   function showProblem(problem: LibraryProblem) {
     display.playHaptic('error');

@@ -11,7 +11,7 @@ import { closeSession } from '../../features/session/commands';
 import type { SessionSummary } from '../../features/summary/sessionSummary';
 import { selectHasSummarySaveFailed } from '../../features/summary/summarySlice';
 import { Button } from '../../ui/Button';
-import { formatDuration, getDurationParts } from '../../ui/format';
+import { formatDate, formatDuration, getDurationParts } from '../../ui/format';
 import { layoutStyles } from '../../ui/layout';
 import { DividedList } from '../../ui/ListRow';
 import { NightSkyHeader } from '../../ui/NightSkyHeader';
@@ -22,6 +22,7 @@ import { sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { MomentRow } from '../shared/MomentRow';
 import { MomentsSheet } from '../shared/MomentsSheet';
+import { NoMoments } from '../shared/NoMoments';
 import { MomentCounts } from './MomentCounts';
 import { getSummaryHeadline } from './summaryHeadline';
 import { Timeline } from './Timeline';
@@ -29,13 +30,13 @@ import { Timeline } from './Timeline';
 const RECENT_MOMENT_COUNT = 3;
 
 const END_NOTICES = {
-  peerEnded: { tone: 'info', icon: Smartphone, title: 'Ended on the other phone' },
+  peerEnded: { tone: 'info', icon: Smartphone, title: 'Session ended' },
   timeLimit: { tone: 'info', icon: Clock, title: 'Time limit reached' },
   lost: { tone: 'fault', icon: WifiOff, title: 'Connection lost' },
   decryptFail: { tone: 'fault', icon: ShieldAlert, title: 'Encryption check failed' },
 } as const;
 
-function DurationHeader({ durationSec }: { durationSec: number }) {
+function DurationHeader({ summary: { durationSec, startedAt } }: { summary: SessionSummary }) {
   return (
     <NightSkyHeader>
       <View
@@ -58,6 +59,9 @@ function DurationHeader({ durationSec }: { durationSec: number }) {
           ))}
         </View>
       </View>
+      <Text variant="label" maxScale={1.2}>
+        {formatDate(startedAt)}
+      </Text>
     </NightSkyHeader>
   );
 }
@@ -78,7 +82,6 @@ function RecentMoments({ moments, onSeeAll }: Pick<SessionSummary, 'moments'> & 
           </Touchable>
         )}
       </View>
-      {moments.length === 0 && <Text color="textSecondary">No Moments in this session.</Text>}
       <DividedList>
         {moments.slice(0, RECENT_MOMENT_COUNT).map((moment) => (
           <MomentRow key={moment.id} moment={moment} />
@@ -96,7 +99,7 @@ export function SessionRecap({ summary }: { summary: SessionSummary }) {
 
   return (
     <Screen
-      hero={<DurationHeader durationSec={summary.durationSec} />}
+      hero={<DurationHeader summary={summary} />}
       contentStyle={styles.content}
       footer={
         <>
@@ -120,7 +123,11 @@ export function SessionRecap({ summary }: { summary: SessionSummary }) {
       <Text variant="heading">{getSummaryHeadline(summary)}</Text>
       <Timeline summary={summary} />
       <MomentCounts summary={summary} />
-      <RecentMoments moments={moments} onSeeAll={() => setIsListOpen(true)} />
+      {moments.length === 0 ? (
+        <NoMoments title="No Moments" message="This session had no alerts." />
+      ) : (
+        <RecentMoments moments={moments} onSeeAll={() => setIsListOpen(true)} />
+      )}
     </Screen>
   );
 }

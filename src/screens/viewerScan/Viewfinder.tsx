@@ -28,17 +28,19 @@ export function Viewfinder({ status, onError }: ViewfinderProps) {
 
   return (
     <View style={styles.viewfinder}>
-      {status !== 'requestingPermissions' && (
-        <ScannerView
-          onScan={(text) => dispatch(scanCode(text))}
-          onError={onError}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-      {status === 'connecting' && <View style={styles.scrim} />}
-      <View style={styles.frame}>
-        <ScanFrame color={color} />
-        {status === 'connecting' && <ActivityIndicator aria-hidden size="large" color={colors.accent} />}
+      <View style={styles.picture}>
+        {status !== 'requestingPermissions' && (
+          <ScannerView
+            onScan={(text) => dispatch(scanCode(text))}
+            onError={onError}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        {status === 'connecting' && <View style={styles.scrim} />}
+        <View style={styles.frame}>
+          <ScanFrame color={color} />
+          {status === 'connecting' && <ActivityIndicator aria-hidden size="large" color={colors.accent} />}
+        </View>
       </View>
       <Text isCentered maxScale={1.4} style={styles.caption}>
         {caption}
@@ -50,11 +52,11 @@ export function Viewfinder({ status, onError }: ViewfinderProps) {
 const styles = StyleSheet.create({
   viewfinder: {
     flexGrow: 1,
-    alignItems: 'center',
     overflow: 'hidden',
     borderRadius: radii.card,
     backgroundColor: colors.cameraBackground,
   },
+  picture: { flexGrow: 1, alignItems: 'center', overflow: 'hidden' },
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   frame: {
     flexGrow: 1,
@@ -64,5 +66,5 @@ const styles = StyleSheet.create({
     marginVertical: spacing.md,
     pointerEvents: 'none',
   },
-  caption: { alignSelf: 'stretch', padding: spacing.sm, backgroundColor: colors.surfaceControl },
+  caption: { padding: spacing.sm, backgroundColor: colors.surfaceControl },
 });
