@@ -9,6 +9,8 @@ export interface RealTimeClock extends Clock {
   /** Fires every timer of the next `durationMs` in order. Media keeps running in real time. */
   advanceTime(durationMs: number): Promise<void>;
   setWallTimeMs(wallTimeMs: number): void;
+  /** While paused, only `advanceTime` moves the clock. */
+  setPaused(isPaused: boolean): void;
 }
 
 /** Unlike a nested `setTimeout`, a message is not delayed by 4 ms. */
@@ -28,6 +30,7 @@ export function createRealTimeClock(): RealTimeClock {
   clock.setWallTimeMs(Date.now());
   let lastAdvance = Promise.resolve();
   let lastTickMs = performance.now();
+  let isPaused = false;
 
   function advanceTime(durationMs: number): Promise<void> {
     lastAdvance = lastAdvance.then(() => clock.advanceTime(durationMs)).catch(reportError);
@@ -37,10 +40,16 @@ export function createRealTimeClock(): RealTimeClock {
   async function runTick(): Promise<void> {
     const elapsedMs = Math.floor(performance.now() - lastTickMs);
     lastTickMs += elapsedMs;
-    await advanceTime(Math.min(elapsedMs, MAX_TICK_MS));
+    if (!isPaused) await advanceTime(Math.min(elapsedMs, MAX_TICK_MS));
     setTimeout(() => void runTick(), TICK_INTERVAL_MS);
   }
 
   void runTick();
-  return { ...clock, advanceTime };
+  return {
+    ...clock,
+    advanceTime,
+    setPaused(value) {
+      isPaused = value;
+    },
+  };
 }

@@ -7,7 +7,8 @@ export function getSafeAreaInsets({ width, height }: { width: number; height: nu
   const isLandscape = width > height;
   const isPictureInPicture = Math.min(width, height) < 300;
   if (isPictureInPicture) return NO_INSETS;
-  if (Math.min(width, height) >= 600) return { ...NO_INSETS, top: 24, bottom: 20 };
+  // In a browser the safe-area provider reads the frame again only when an inset changes.
+  if (Math.min(width, height) >= 600) return { ...NO_INSETS, top: 24, bottom: isLandscape ? 21 : 20 };
   if (Math.max(width, height) < 700) return isLandscape ? NO_INSETS : { ...NO_INSETS, top: 20 };
   return isLandscape ? { top: 0, right: 47, bottom: 21, left: 47 } : { ...NO_INSETS, top: 47, bottom: 34 };
 }
