@@ -1,11 +1,12 @@
 import type { Clock } from '../../src/services/clock';
+import { createSerialQueue } from '../../src/services/serialQueue';
 import { createManualClock } from '../fakes/manualClock';
 
 const TICK_INTERVAL_MS = 4;
 /** A longer stall of the page is not caught up, because media and statistics stalled with it. */
 const MAX_TICK_MS = 500;
 
-export interface RealTimeClock extends Clock {
+interface RealTimeClock extends Clock {
   /** Fires every timer of the next `durationMs` in order. Media keeps running in real time. */
   advanceTime(durationMs: number): Promise<void>;
   setWallTimeMs(wallTimeMs: number): void;
@@ -28,13 +29,12 @@ function createMacrotaskScheduler(): (callback: () => void) => void {
 export function createRealTimeClock(): RealTimeClock {
   const clock = createManualClock(createMacrotaskScheduler());
   clock.setWallTimeMs(Date.now());
-  let lastAdvance = Promise.resolve();
+  const enqueueTask = createSerialQueue();
   let lastTickMs = performance.now();
   let isPaused = false;
 
   function advanceTime(durationMs: number): Promise<void> {
-    lastAdvance = lastAdvance.then(() => clock.advanceTime(durationMs)).catch(reportError);
-    return lastAdvance;
+    return enqueueTask(() => clock.advanceTime(durationMs)).catch(reportError);
   }
 
   async function runTick(): Promise<void> {
