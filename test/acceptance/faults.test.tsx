@@ -164,7 +164,7 @@ test('a silenced fault stays visible above an open sheet', async () => {
   expect(viewer.screen.getByText('Cry alerts are off')).toBeVisible();
 });
 
-test('a room that cannot be heard is not called quiet', async () => {
+test('a pause replaces the quiet-time headline', async () => {
   const { viewer } = await renderLiveSession();
   await viewer.advanceTime(60_000);
   await viewer.runAction(() => viewer.services.audioSession.isInterrupted.setValue(true));
