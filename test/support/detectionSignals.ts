@@ -52,7 +52,7 @@ export function addObject(
   return { ...frame, pixels };
 }
 
-export interface SensorResponse {
+interface SensorResponse {
   gain?: number;
   offset?: number;
   gamma?: number;
