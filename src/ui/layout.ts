@@ -19,6 +19,13 @@ export function useIsNarrowScreen(): boolean {
   return useSafeAreaFrame().width < NARROW_SCREEN_WIDTH;
 }
 
+const TALL_SCREEN_HEIGHT = 1_100;
+
+/** True on an upright tablet, where a phone's content would leave a third of the screen empty. */
+export function useIsTallScreen(): boolean {
+  return useSafeAreaFrame().height >= TALL_SCREEN_HEIGHT;
+}
+
 /** Returns the width inside the side margins of `layoutStyles.column`. */
 export function useContentWidth(): number {
   return Math.min(useSafeAreaFrame().width, sizes.maxContentWidth) - 2 * sizes.screenMargin;

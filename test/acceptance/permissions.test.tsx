@@ -20,6 +20,14 @@ test.each([
   expect(app.screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
 });
 
+test('the denied permission is listed first', async () => {
+  const app = await renderDenial('Set up Camera', 'localNetwork');
+
+  const [firstStatus] = app.screen.getAllByText(/^(Allowed|Not allowed)$/);
+
+  expect(firstStatus).toHaveTextContent('Not allowed');
+});
+
 test('the Viewer scans without the microphone permission', async () => {
   const app = await renderDenial('Set up Viewer', 'microphone');
 

@@ -7,7 +7,7 @@ import { useVideoStream } from '../../features/session/hooks';
 import { selectIsVideoFresh } from '../../features/session/selectors';
 import { useServices } from '../../services/ServicesContext';
 import { Icon } from '../../ui/Icon';
-import { layoutStyles } from '../../ui/layout';
+import { layoutStyles, useIsTallScreen } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { colors, radii, spacing } from '../../ui/tokens';
 import { useIsLargeText } from '../../ui/typography';
@@ -17,10 +17,11 @@ export function PairedPreview() {
   const stream = useVideoStream();
   const isVideoFresh = useAppSelector(selectIsVideoFresh);
   const isLargeText = useIsLargeText();
+  const isStacked = useIsTallScreen() || isLargeText;
 
   return (
-    <View style={[styles.preview, !isLargeText && styles.sideBySide]}>
-      <View style={[styles.thumbnail, isLargeText && styles.wideThumbnail]}>
+    <View style={[styles.preview, !isStacked && styles.sideBySide]}>
+      <View style={[styles.thumbnail, isStacked && styles.wideThumbnail]}>
         {isVideoFresh ? (
           <VideoView stream={stream} fit="contain" style={StyleSheet.absoluteFill} />
         ) : (
@@ -55,6 +56,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
     backgroundColor: colors.cameraBackground,
   },
-  wideThumbnail: { width: '100%', aspectRatio: 2 },
+  wideThumbnail: { width: '100%' },
   text: { flexShrink: 1, gap: 2 },
 });

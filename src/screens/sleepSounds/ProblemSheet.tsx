@@ -28,11 +28,11 @@ const PROBLEM_TEXTS: Record<LibraryProblem, { title: string; message: string }> 
   },
   storageFull: {
     title: 'Not enough storage',
-    message: 'Free up some space on this device, then import the sound again.',
+    message: 'Free up some space on this phone, then import the sound again.',
   },
   unreadable: {
     title: 'That file couldn’t be opened',
-    message: 'If it is in cloud storage, download it to this device first and try again.',
+    message: 'If it is in cloud storage, download it to this phone first and try again.',
   },
   deleteFailed: {
     title: 'That sound couldn’t be deleted',

@@ -12,7 +12,7 @@ import type { SessionSummary } from '../../features/summary/sessionSummary';
 import { selectHasSummarySaveFailed } from '../../features/summary/summarySlice';
 import { Button } from '../../ui/Button';
 import { formatDate, formatDuration, getDurationParts } from '../../ui/format';
-import { layoutStyles } from '../../ui/layout';
+import { layoutStyles, useIsTallScreen } from '../../ui/layout';
 import { DividedList } from '../../ui/ListRow';
 import { NightSkyHeader } from '../../ui/NightSkyHeader';
 import { Notice } from '../../ui/Notice';
@@ -27,7 +27,7 @@ import { MomentCounts } from './MomentCounts';
 import { getSummaryHeadline } from './summaryHeadline';
 import { Timeline } from './Timeline';
 
-const RECENT_MOMENT_COUNT = 3;
+const RECENT_MOMENT_COUNTS = { regular: 3, tall: 7 };
 
 const END_NOTICES = {
   peerEnded: { tone: 'info', icon: Smartphone, title: 'Session ended' },
@@ -67,6 +67,7 @@ function DurationHeader({ summary: { durationSec, startedAt } }: { summary: Sess
 }
 
 function RecentMoments({ moments, onSeeAll }: Pick<SessionSummary, 'moments'> & { onSeeAll(): void }) {
+  const rowCount = RECENT_MOMENT_COUNTS[useIsTallScreen() ? 'tall' : 'regular'];
   const seeAllLabel = `See all ${moments.length}`;
   return (
     <View>
@@ -74,7 +75,7 @@ function RecentMoments({ moments, onSeeAll }: Pick<SessionSummary, 'moments'> & 
         <Text role="heading" variant="section" style={layoutStyles.fill}>
           Moments
         </Text>
-        {moments.length > RECENT_MOMENT_COUNT && (
+        {moments.length > rowCount && (
           <Touchable aria-label={seeAllLabel} onPress={() => onSeeAll()} style={styles.momentsHeader}>
             <Text variant="pill" color="accent">
               {seeAllLabel}
@@ -83,7 +84,7 @@ function RecentMoments({ moments, onSeeAll }: Pick<SessionSummary, 'moments'> & 
         )}
       </View>
       <DividedList>
-        {moments.slice(0, RECENT_MOMENT_COUNT).map((moment) => (
+        {moments.slice(0, rowCount).map((moment) => (
           <MomentRow key={moment.id} moment={moment} />
         ))}
       </DividedList>
@@ -101,16 +102,7 @@ export function SessionRecap({ summary }: { summary: SessionSummary }) {
     <Screen
       hero={<DurationHeader summary={summary} />}
       contentStyle={styles.content}
-      footer={
-        <>
-          {endReason === 'user' && (
-            <Text color="textSecondary" isCentered maxScale={1.4}>
-              {END_MESSAGES.user}
-            </Text>
-          )}
-          <Button label="Done" onPress={() => dispatch(closeSession())} />
-        </>
-      }
+      footer={<Button label="Done" onPress={() => dispatch(closeSession())} />}
       overlay={isListOpen && <MomentsSheet moments={moments} onClose={() => setIsListOpen(false)} />}
     >
       {endReason !== 'user' && <Notice {...END_NOTICES[endReason]} message={END_MESSAGES[endReason]} />}
@@ -128,6 +120,11 @@ export function SessionRecap({ summary }: { summary: SessionSummary }) {
       ) : (
         <RecentMoments moments={moments} onSeeAll={() => setIsListOpen(true)} />
       )}
+      {endReason === 'user' && (
+        <Text color="textSecondary" isCentered style={styles.endMessage}>
+          {END_MESSAGES.user}
+        </Text>
+      )}
     </Screen>
   );
 }
@@ -137,5 +134,6 @@ const styles = StyleSheet.create({
   duration: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xxs },
   unit: { marginRight: spacing.xs },
   content: { gap: spacing.sm },
+  endMessage: { marginTop: 'auto' },
   momentsHeader: { minHeight: sizes.target, flexDirection: 'row', alignItems: 'center' },
 });

@@ -10,6 +10,7 @@ import { useServices } from '../../services/ServicesContext';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { PermissionScreen } from '../permission/PermissionScreen';
 import { CenteredMessage } from '../shared/CenteredMessage';
@@ -61,6 +62,11 @@ export function ViewerScanScreen() {
         status={getViewfinderStatus(pairing, isRefused)}
         onError={() => setHasScannerFailed(true)}
       />
+      {problem === null && (
+        <Text color="textSecondary" isCentered>
+          No code? Tap Set up Camera on the other phone.
+        </Text>
+      )}
       {needsHotspot && <HotspotGuide {...SCAN_PROBLEM_MESSAGES[problem]} />}
       {isRefused && <Notice tone="fault" {...SCAN_PROBLEM_MESSAGES[problem]} />}
     </Screen>
