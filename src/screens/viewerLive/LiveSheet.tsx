@@ -31,7 +31,7 @@ function TalkPermissionSheet({ onClose }: { onClose(): void }) {
       footer={<Button label="Open Settings" onPress={openSettings} />}
     >
       <Text color="textSecondary">
-        Allow it to talk to your baby. That can restart the app, so check afterwards that you’re still
+        You need it to talk to your baby. Allowing it can restart the app, so check that you’re still
         monitoring.
       </Text>
     </Sheet>

@@ -62,9 +62,9 @@ export function ViewerScanScreen() {
         status={getViewfinderStatus(pairing, isRefused)}
         onError={() => setHasScannerFailed(true)}
       />
-      {problem === null && (
+      {pairing.step === 'scanning' && problem === null && (
         <Text color="textSecondary" isCentered>
-          No code? Tap Set up Camera on the other phone.
+          {'No code yet?\nTap Set up Camera on the other phone.'}
         </Text>
       )}
       {needsHotspot && <HotspotGuide {...SCAN_PROBLEM_MESSAGES[problem]} />}
