@@ -12,6 +12,9 @@ import {
   tapButtons,
 } from '../steps';
 
+/** Lets the Viewer count the frames in flight, which would otherwise end the wait for new video. */
+const FRAME_DRAIN_DELAY_MS = 1_500;
+
 async function setPortraitVideo({ handle, viewer }: PreviewDriver, isPortrait: boolean): Promise<void> {
   await handle.evaluate(({ scene }, value) => scene.isPortrait.setValue(value), isPortrait);
   await viewer.screen.locator('video').evaluate(async (video: HTMLVideoElement, value) => {
@@ -86,7 +89,8 @@ export const liveScenario: Scenario = {
       caption: 'Resuming video',
       expectedText: 'Resuming video',
       async enter(preview) {
-        await pauseClock(preview);
+        await setVideoFrozen(preview, true);
+        await preview.page.waitForTimeout(FRAME_DRAIN_DELAY_MS);
         await preview.viewer.tapButton('Tap to show video');
       },
     },
@@ -94,6 +98,7 @@ export const liveScenario: Scenario = {
       caption: 'Picture in picture',
       expectedText: 'Live',
       async enter(preview) {
+        await setVideoFrozen(preview, false);
         await preview.viewer.getText('Live').waitFor();
         await preview.viewer.tapButton('Picture in picture');
       },
@@ -182,8 +187,9 @@ export const cameraActiveScenario: Scenario = {
     {
       caption: 'Paused by the Viewer',
       expectedText: 'Paused by the Viewer',
-      async enter({ page, viewer }) {
+      async enter({ page, camera, viewer }) {
         await page.mouse.up();
+        await camera.getText('The Viewer is talking').waitFor({ state: 'hidden' });
         await viewer.handle.evaluate(({ services }) => services.audioSession.isInterrupted.setValue(true));
       },
     },

@@ -250,6 +250,7 @@ export const readyScenario: Scenario = {
       expectedText: 'Plug it in',
       layouts: COMPACT_LAYOUTS,
       async enter({ camera, viewer }) {
+        await viewer.getButton('Play test').waitFor();
         await camera.handle.evaluate(({ services }) => services.power.setBatteryState({ level: 0.1 }));
         await viewer.handle.evaluate(({ services }) =>
           services.audioSession.setOutput({ volume: 0.1, route: 'headphones' }),
