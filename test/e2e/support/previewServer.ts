@@ -28,7 +28,7 @@ async function findFreePort(): Promise<number> {
 }
 
 /** Builds the page's bundle, and throws the bundler's error if it fails. */
-export async function buildBundle(url: string): Promise<void> {
+async function buildBundle(url: string): Promise<void> {
   const html = await (await fetch(url)).text();
   const bundlePath = /<script src="([^"]+)"/.exec(html)?.[1];
   if (bundlePath === undefined) throw new Error(`the page at ${url} has no script`);
